@@ -1,0 +1,45 @@
+import { GB, MB } from './limits';
+import type { MemoryKind } from './records/memory';
+
+/** "3:07", or "1:02:07" from an hour on. */
+export function formatDuration(seconds: number): string {
+  const whole = Math.max(0, Math.floor(seconds));
+  const two = (part: number): string => String(part).padStart(2, '0');
+  const hours = Math.floor(whole / 3600);
+  const minutes = Math.floor(whole / 60) % 60;
+  return `${hours ? `${hours}:${two(minutes)}` : minutes}:${two(whole % 60)}`;
+}
+
+export function formatBytes(bytes: number): string {
+  const [size, unit] =
+    bytes >= GB
+      ? [bytes / GB, 'GB']
+      : bytes >= MB
+        ? [bytes / MB, 'MB']
+        : [Math.ceil(bytes / 1024), 'KB'];
+  return `${size < 10 ? Number(size.toFixed(1)) : Math.round(size)} ${unit}`;
+}
+
+/** "7 January 2027", in the given zone or else the device's. */
+export function formatLongDate(at: number, timeZone?: string): string {
+  return new Date(at).toLocaleDateString('en-GB', {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    timeZone,
+  });
+}
+
+export const kindLabels: Record<MemoryKind, string> = {
+  video: 'Video',
+  audio: 'Voice',
+  photo: 'Photo',
+  text: 'Letter',
+  upload: 'File',
+};
+
+/** What a draft is called until it has a title: "Voice note, 7 January". */
+export function defaultTitle(kind: MemoryKind, at: number, timeZone?: string): string {
+  const day = new Date(at).toLocaleDateString('en-GB', { day: 'numeric', month: 'long', timeZone });
+  return `${kind === 'audio' ? 'Voice note' : kindLabels[kind]}, ${day}`;
+}
