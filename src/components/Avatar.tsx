@@ -1,0 +1,64 @@
+import { Image, type ImageSource } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, tints, type Tint } from '@/lib/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const choices = [tints.peach, tints.sky, tints.sage, tints.lilac, tints.rose];
+
+function tintOf(name: string): Tint {
+  const sum = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return choices[sum % choices.length] ?? tints.peach;
+}
+
+function initialsOf(name: string): string {
+  const [first = '', ...others] = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
+  return (first + (others.pop() ?? '')).toUpperCase();
+}
+
+interface AvatarProps {
+  name: string;
+  size?: number;
+  photo?: ImageSource | null;
+  tint?: Tint;
+}
+
+export function Avatar({ name, size = 48, photo, tint = tintOf(name) }: AvatarProps): ReactElement {
+  const initials = initialsOf(name);
+  return (
+    <View
+      aria-hidden
+      style={[styles.disc, { width: size, height: size, backgroundColor: tint.ground }]}
+    >
+      {initials ? (
+        <Text
+          variant="strong"
+          allowFontScaling={false}
+          style={{ color: tint.ink, fontSize: Math.round(size * 0.35), lineHeight: size / 2 }}
+        >
+          {initials}
+        </Text>
+      ) : (
+        <Icon name="person" size={size * 0.42} color={tint.ink} />
+      )}
+      {photo && (
+        <Image
+          source={photo}
+          accessibilityLabel=""
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+  },
+});
