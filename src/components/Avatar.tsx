@@ -1,6 +1,7 @@
 import { Image, type ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { initials } from '@domain/text';
 import { radii, tints, type Tint } from '@/lib/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -12,11 +13,6 @@ function tintOf(name: string): Tint {
   return choices[sum % choices.length] ?? tints.peach;
 }
 
-function initialsOf(name: string): string {
-  const [first = '', ...others] = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
-  return (first + (others.pop() ?? '')).toUpperCase();
-}
-
 interface AvatarProps {
   name: string;
   size?: number;
@@ -25,19 +21,19 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, size = 48, photo, tint = tintOf(name) }: AvatarProps): ReactElement {
-  const initials = initialsOf(name);
+  const letters = initials(name);
   return (
     <View
       aria-hidden
       style={[styles.disc, { width: size, height: size, backgroundColor: tint.ground }]}
     >
-      {initials ? (
+      {letters ? (
         <Text
           variant="strong"
           allowFontScaling={false}
           style={{ color: tint.ink, fontSize: Math.round(size * 0.35), lineHeight: size / 2 }}
         >
-          {initials}
+          {letters}
         </Text>
       ) : (
         <Icon name="person" size={size * 0.42} color={tint.ink} />
