@@ -1,3 +1,7 @@
 import type { Area } from '../lib/area';
+import { appleCallback } from './callback';
+import { keepAppleGrant } from './grants';
 
-export const appleArea = { handlers: {} } satisfies Area;
+export { revokeAppleAccess } from './grants';
+
+export const appleArea = { handlers: { keepAppleGrant }, routes: appleCallback } satisfies Area;

@@ -1,0 +1,80 @@
+import { APPLE_ORIGIN } from '@domain/apple';
+import { checkSettings, httpsAddress, setting } from '@domain/settings';
+import { createPrivateKey } from 'node:crypto';
+import { z } from 'zod';
+
+export interface AppleSettings {
+  origin: string;
+  /** The Services ID. */
+  clientId: string;
+  teamId: string;
+  keyId: string;
+  privateKey: string;
+}
+
+export interface Settings {
+  /** Where the `pages` Function is served, with no slash at the end. */
+  pagesUrl: string;
+  linkSecret: string;
+  smtpUrl: string;
+  mailFrom: string;
+  sms: { url: string; token: string } | null;
+  apple: AppleSettings;
+}
+
+/** These come from Secret Manager, and the others from functions/.env. */
+export const SECRET_SETTINGS = [
+  'LINK_SECRET',
+  'SMTP_URL',
+  'SMS_GATEWAY_TOKEN',
+  'APPLE_PRIVATE_KEY',
+];
+
+function isSigningKey(pem: string): boolean {
+  try {
+    return createPrivateKey(pem).asymmetricKeyDetails?.namedCurve === 'prime256v1';
+  } catch {
+    return false;
+  }
+}
+
+const appleId = setting.regex(/^[A-Z0-9]{10}$/, 'must be ten capitals and digits');
+
+const schema = z
+  .object({
+    PAGES_URL: httpsAddress,
+    LINK_SECRET: setting.min(32, 'must be at least 32 characters long'),
+    SMTP_URL: setting.pipe(
+      z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtps:// or smtp:// URL' }),
+    ),
+    MAIL_FROM: setting.pipe(z.email('must be a bare email address')),
+    SMS_GATEWAY_URL: httpsAddress.optional(),
+    SMS_GATEWAY_TOKEN: setting.default(''),
+    APPLE_SERVICES_ID: setting,
+    APPLE_TEAM_ID: appleId,
+    APPLE_KEY_ID: appleId,
+    APPLE_PRIVATE_KEY: setting.refine(isSigningKey, 'must be the contents of the .p8 file'),
+  })
+  .refine((env) => !env.SMS_GATEWAY_URL || env.SMS_GATEWAY_TOKEN, {
+    path: ['SMS_GATEWAY_TOKEN'],
+    error: 'is missing',
+  });
+
+/** Throws an error that names every setting that is missing or wrong. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const env = checkSettings(schema, environment);
+  return {
+    pagesUrl: env.PAGES_URL.replace(/\/$/, ''),
+    linkSecret: env.LINK_SECRET,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    sms: env.SMS_GATEWAY_URL ? { url: env.SMS_GATEWAY_URL, token: env.SMS_GATEWAY_TOKEN } : null,
+    apple: {
+      origin: APPLE_ORIGIN,
+      clientId: env.APPLE_SERVICES_ID,
+      teamId: env.APPLE_TEAM_ID,
+      keyId: env.APPLE_KEY_ID,
+      privateKey: env.APPLE_PRIVATE_KEY,
+    },
+  };
+}
