@@ -1,3 +1,10 @@
+export interface SealedTake {
+  uri: string;
+  /** Without the dot. */
+  extension: string;
+  durationSec: number | null;
+}
+
 /** Work on files in the app's folder, named by their relative paths. */
 export interface MediaTools {
   /**
@@ -12,4 +19,9 @@ export interface MediaTools {
     source: string,
     kind: 'audio' | 'video',
   ): Promise<{ durationSec: number | null; waveform: number[] }>;
+  /**
+   * Makes a file for `Files.adopt` of what a recorder wrote at `path`, whether it stopped in good
+   * order or the app was killed. Null where nothing in it plays.
+   */
+  sealTake(path: string): Promise<SealedTake | null>;
 }
