@@ -277,6 +277,10 @@ service cloud.firestore {
       allow read: if signedIn() && ownsStored();
     }
 
+    match /stops/{id} {
+      allow read: if signedIn() && ownsStored();
+    }
+
     match /sparks/{id} {
       allow read: if signedIn() && ownsStored();
     }
