@@ -1,8 +1,25 @@
-import express, { type Express, type Router } from 'express';
+import compression from 'compression';
+import express, { Router, type Express } from 'express';
+import path from 'node:path';
 import type { Deps } from '../lib/deps';
+import { failure, unavailable } from './fallbacks';
+import { basePath } from './paths';
+import { privacyHeaders } from './privacyHeaders';
 
-export function createPagesApp(_deps: Deps, routers: Router[]): Express {
-  const app = express();
-  for (const router of routers) app.use(router);
-  return app;
+const BODY_LIMIT = '1mb';
+
+/** Serves the routers behind the privacy headers. What none of them answers is "no longer available". */
+export function createPagesApp(deps: Deps, routers: Router[]): Express {
+  const fonts = express.static(path.join(deps.assetFolder, 'fonts'), {
+    redirect: false,
+    setHeaders: (response) => response.set('Cache-Control', 'public, max-age=31536000, immutable'),
+  });
+  const site = Router()
+    .use('/fonts', fonts)
+    .use(express.json({ limit: BODY_LIMIT }), express.urlencoded({ limit: BODY_LIMIT }), routers);
+
+  const app = express().disable('etag').use(privacyHeaders(deps), compression(), site);
+  // Depending on what stands in front of the Function, a request may still carry the base path.
+  if (basePath(deps)) app.use(basePath(deps), site);
+  return app.use(unavailable(deps), failure(deps));
 }
