@@ -4,7 +4,7 @@ import type { StartRecording } from './recording';
 
 export type Facing = 'front' | 'back';
 
-export type CameraStatus = 'starting' | 'ready' | 'unavailable';
+export type CameraStatus = 'starting' | 'ready' | 'denied' | 'unavailable';
 
 export interface Lens {
   /** Returns the address of a JPEG, for `Files.adopt`. */
