@@ -13,8 +13,10 @@ export type UrlGrant =
 /** The Function side of media storage. Every key starts with its owner's uid and a slash. */
 export interface ObjectStore {
   beginUpload(key: string): Promise<string>;
-  listParts(key: string, uploadId: string): Promise<StoredPart[]>;
+  /** The whole parts, in order. Null once the upload is finished or aborted. */
+  listParts(key: string, uploadId: string): Promise<StoredPart[] | null>;
   finishUpload(key: string, uploadId: string): Promise<void>;
+  /** Like `remove` and `removeAll`, it takes what is already gone as done. */
   abortUpload(key: string, uploadId: string): Promise<void>;
   signUrl(grant: UrlGrant): Promise<string>;
   /** Null where there is no such object. */

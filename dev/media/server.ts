@@ -1,0 +1,63 @@
+import path from 'node:path';
+import express, { type Express, type Request, type Response } from 'express';
+import type { UrlGrant } from '../../functions/src/media/objectStore';
+import { folderAt, isMissing } from './folder';
+import { openGrant } from './grants';
+
+export interface MediaServerOptions {
+  folder: string;
+  secret: string;
+  clock?: () => number;
+}
+
+type Grant<Method> = Extract<UrlGrant, { method: Method }>;
+
+const HEADERS = {
+  'Access-Control-Allow-Origin': '*',
+  'Access-Control-Allow-Methods': 'GET, HEAD, PUT',
+  'Access-Control-Allow-Headers': 'Content-Type, Range, If-Range',
+  'Access-Control-Expose-Headers': 'Accept-Ranges, Content-Disposition, Content-Range, ETag',
+  'Cache-Control': 'private, no-store',
+  'X-Content-Type-Options': 'nosniff',
+};
+
+/** Answers the folder store's signed addresses as an object store would. `/ready` needs no grant. */
+export function createMediaServer(options: MediaServerOptions): Express {
+  const { secret, clock = Date.now } = options;
+  const folder = folderAt(options.folder);
+
+  function serve(grant: Grant<'GET'>, response: Response): void {
+    const headers = { 'Content-Type': grant.contentType, 'Content-Disposition': grant.disposition };
+    response.sendFile(
+      folder.object(grant.key),
+      { headers, cacheControl: false, dotfiles: 'allow' },
+      (error?: Error & { status?: number }) => {
+        if (error && !response.headersSent) response.status(error.status ?? 404).end();
+      },
+    );
+  }
+
+  async function receive(grant: Grant<'PUT'>, request: Request): Promise<number> {
+    if (Number(request.get('Content-Length')) !== grant.part.sizeBytes) return 403;
+    const part = path.join(folder.upload(grant.key, grant.uploadId), String(grant.part.number));
+    try {
+      await folder.place(part, request, { create: false });
+      return 200;
+    } catch (error) {
+      return isMissing(error) ? 404 : 500;
+    }
+  }
+
+  return express()
+    .disable('x-powered-by')
+    .get('/ready', (_request, response) => response.end())
+    .all('/:sealed', async (request, response) => {
+      response.set(HEADERS);
+      const grant = openGrant(request.params.sealed, secret);
+      const method = request.method === 'HEAD' ? 'GET' : request.method;
+      if (method === 'OPTIONS') response.status(204).end();
+      else if (grant?.method !== method || clock() >= grant.expiresAt) response.status(403).end();
+      else if (grant.method === 'GET') serve(grant, response);
+      else response.status(await receive(grant, request)).end();
+    });
+}

@@ -1,0 +1,1 @@
+export type { MediaStore } from '@domain/upload/mediaStore';
