@@ -13,6 +13,7 @@ export const compoundQueries = {
   changedPeople: { from: 'people', equal: 'ownerId', range: 'updatedAt' },
   changedGroups: { from: 'groups', equal: 'ownerId', range: 'updatedAt' },
   dueMemories: { from: 'memories', equal: 'status', range: 'sendAt' },
+  lapsedInvites: { from: 'sparkInvites', equal: 'status', range: 'expiresAt' },
 } as const satisfies Record<string, CompoundQuery>;
 
 export type CompoundQueryName = keyof typeof compoundQueries;
@@ -27,6 +28,7 @@ export const lookupFields = [
   'token',
   'status',
   'pushUserId',
+  'address',
 ] as const;
 
 export type Lookup = Partial<Record<(typeof lookupFields)[number], string>>;
