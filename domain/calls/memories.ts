@@ -20,7 +20,12 @@ export const memoryCalls = {
   },
   /** Sends, schedules, holds or returns to draft. Repeating it with the same `chosenAt` does nothing. */
   planMemory: {
-    input: ofMemory.extend({ timing: timingSchema, chosenAt: z.int() }),
+    input: ofMemory.extend({
+      timing: timingSchema,
+      chosenAt: z.int(),
+      /** The phone's clock as it calls, which tells a slow clock from a long time offline. */
+      phoneNow: z.int().optional(),
+    }),
     output: z.null(),
   },
   cancelMemory: { input: ofMemory, output: z.null() },

@@ -53,6 +53,8 @@ export const memorySchema = z.object({
   /** When the owner made the latest timing choices, so that one sent twice is applied once. */
   choices: z.array(z.number()).default([]),
   remindAt: maybe(instant),
+  /** Its time came before its file did, so the owner is told when it goes. */
+  missedItsTime: z.boolean().default(false),
 
   sentAt: maybe(instant),
   /** A summary of the deliveries, so that the Archive need not read them. */

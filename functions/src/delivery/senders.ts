@@ -1,3 +1,5 @@
+import type { Failure } from '@domain/records/delivery';
+
 export interface Mail {
   to: string;
   /** Shown as the sender; the address is always the deployment's own. */
@@ -5,7 +7,7 @@ export interface Mail {
   subject: string;
   html: string;
   text: string;
-  /** The same on every attempt, so that a mailbox can fold a repeat into one. */
+  /** The part before the "@". It is the same on every attempt, so a mailbox can fold a repeat. */
   messageId: string;
   stopUrl: string | null;
 }
@@ -21,4 +23,18 @@ export interface SmsSender {
 /** The server's half of push. It rejects where the user has no device to reach. */
 export interface Notifier {
   send(userId: string, title: string, body: string): Promise<void>;
+}
+
+/** A send that failed for a reason that the owner can be given. */
+export class Undelivered extends Error {
+  override name = 'Undelivered';
+  readonly failure: Failure;
+  /** The service's own status or error code, for the log. */
+  readonly code: string | number | undefined;
+
+  constructor(failure: Failure, code?: string | number) {
+    super(failure);
+    this.failure = failure;
+    this.code = code;
+  }
 }

@@ -1,0 +1,79 @@
+import type { Failure } from '@domain/records/delivery';
+import { cleanLine } from '@domain/text';
+import { createTransport, type NodemailerError } from 'nodemailer';
+import { Undelivered, type Mailer } from './senders';
+
+export interface SmtpOptions {
+  /** TLS is required unless it ends in `?ignoreTLS=true`. */
+  url: string;
+  from: string;
+  /** How long the server may stay silent. */
+  silenceMs?: number;
+}
+
+export interface SmtpMailer extends Mailer {
+  close(): void;
+}
+
+export const SMTP_CONNECTIONS = 24;
+
+/** Ends a send to a server that keeps talking but never finishes, well inside the lease. */
+const DEADLINE_MS = 60_000;
+
+const ONE_ADDRESS = /^[^\s@<>(),;:"]+@[^\s@<>(),;:"]+$/;
+
+function failureOf({ code, command, response = '', responseCode }: NodemailerError): Failure {
+  // A refused greeting or login is the service's trouble, and says nothing of the recipient.
+  if (code !== 'EENVELOPE' && code !== 'EMESSAGE') return 'unreachable';
+  const detail = /^\d{3}[ -][45]\.(\d+\.\d+)/.exec(response)?.[1];
+  if (detail === '2.2') return 'mailboxFull';
+  if (command !== 'RCPT TO' || detail?.startsWith('7.')) return 'refused';
+  if (responseCode === 452 || responseCode === 552) return 'mailboxFull';
+  return [501, 550, 551, 553].includes(responseCode ?? 0) ? 'addressNotFound' : 'refused';
+}
+
+export function createSmtpMailer({ url, from, silenceMs = 20_000 }: SmtpOptions): SmtpMailer {
+  const domain = from.slice(from.lastIndexOf('@') + 1);
+  const transport = createTransport({
+    url,
+    pool: true,
+    maxConnections: SMTP_CONNECTIONS,
+    maxMessages: 500,
+    // Dispatch decides when to try again. The pool would repeat a mail that may have arrived.
+    maxRequeues: 0,
+    requireTLS: new URL(url).searchParams.get('ignoreTLS') !== 'true',
+    dnsTimeout: silenceMs,
+    connectionTimeout: silenceMs,
+    greetingTimeout: silenceMs,
+    socketTimeout: silenceMs,
+    disableFileAccess: true,
+    disableUrlAccess: true,
+  });
+
+  return {
+    async send({ to, fromName, subject, html, text, messageId, stopUrl }) {
+      if (!ONE_ADDRESS.test(to)) throw new Undelivered('addressNotFound');
+      await transport
+        .sendMail({
+          from: { name: cleanLine(fromName), address: from },
+          to: { name: '', address: to },
+          subject: cleanLine(subject),
+          html,
+          text,
+          messageId: `<${messageId}@${domain}>`,
+          headers: {
+            'Auto-Submitted': 'auto-generated',
+            ...(stopUrl !== null && {
+              'List-Unsubscribe': { prepared: true, value: `<${stopUrl}>` },
+              'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+            }),
+          },
+          signal: AbortSignal.timeout(DEADLINE_MS),
+        })
+        .catch((error: NodemailerError) => {
+          throw new Undelivered(failureOf(error), error.responseCode ?? error.code);
+        });
+    },
+    close: () => transport.close(),
+  };
+}
