@@ -42,6 +42,7 @@ export function createFolderStore({ folder: root, url, secret }: FolderStoreOpti
   }
 
   return {
+    origin: new URL(url).origin,
     listParts,
 
     async beginUpload(key) {

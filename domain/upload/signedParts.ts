@@ -32,7 +32,7 @@ export type Put = (
 ) => Promise<number>;
 
 const RENEW_AFTER_MS = limits.signedUrlLifeMs - 10 * MINUTE;
-const ASK_AGAIN_MS = 1_000;
+const LONGEST_PAUSE_MS = 30_000;
 
 /** Uploads in which the server only authorises, and the bytes go straight to signed addresses. */
 export function signedPartStore<Target>(server: UploadServer<Target>, put: Put): PartStore<Target> {
@@ -68,11 +68,11 @@ export function signedPartStore<Target>(server: UploadServer<Target>, put: Put):
 
     async complete(id) {
       signed.delete(id);
-      for (;;) {
+      for (let pause = 250; ; pause = Math.min(pause * 2, LONGEST_PAUSE_MS)) {
         const completion = await server.complete(id);
         if (completion === 'done') return;
         if (completion === 'incomplete') throw new Error('The store lacks some of the file.');
-        await sleep(ASK_AGAIN_MS);
+        await sleep(pause);
       }
     },
   };

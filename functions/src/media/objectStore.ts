@@ -12,6 +12,8 @@ export type UrlGrant =
 
 /** The Function side of media storage. Every key starts with its owner's uid and a slash. */
 export interface ObjectStore {
+  /** Where signed addresses point. The pages' content security policy allows only this origin. */
+  readonly origin: string;
   beginUpload(key: string): Promise<string>;
   /** The whole parts, in order. Null once the upload is finished or aborted. */
   listParts(key: string, uploadId: string): Promise<StoredPart[] | null>;

@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+
+export function newFolder(ownerId: string): string {
+  return `${ownerId}/media/${randomUUID()}/`;
+}
+
+/** The file as it was uploaded. It may still say where it was taken, so no recipient gets it. */
+export function receivedKey(folder: string): string {
+  return `${folder}received`;
+}
+
+export function mediaKeyIn(folder: string, extension: string): string {
+  return `${folder}media${extension}`;
+}
+
+export function coverKeyIn(folder: string): string {
+  return `${folder}cover.jpg`;
+}
+
+/** A photo's copy at the size of a screen. */
+export function screenKeyOf(mediaKey: string): string {
+  return `${mediaKey}.screen.jpg`;
+}
+
+export function isKeyOf(ownerId: string, key: string): boolean {
+  const [first, ...rest] = key.split('/');
+  return first === ownerId && rest.length > 0 && rest.every((name) => /^\w[\w.-]*$/.test(name));
+}
