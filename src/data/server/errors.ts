@@ -1,0 +1,16 @@
+import { Refusal } from '@domain/refusal';
+
+export function requireConnection(online: boolean): void {
+  if (!online)
+    throw new Refusal(
+      'failed-precondition',
+      'This needs a connection. Nothing has changed, so try again once you are online.',
+    );
+}
+
+/** A sentence for the owner about an action that did not go through. */
+export function explain(error: unknown): string {
+  return error instanceof Refusal
+    ? error.message
+    : 'This needs a connection, and Tillthen did not answer. Nothing was lost. Please try again.';
+}
