@@ -45,6 +45,7 @@ function CountryList({ value, onChange }: CountryListProps): ReactElement {
         data={shown}
         keyExtractor={(country) => country}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<EmptyState icon="search" title="Nothing matches" />}
         renderItem={({ item }) => (
@@ -83,4 +84,7 @@ export function CountrySheet({
   );
 }
 
-const styles = StyleSheet.create({ search: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  list: { paddingHorizontal: spacing.gutter },
+});
