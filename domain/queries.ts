@@ -29,6 +29,7 @@ export const lookupFields = [
   'status',
   'pushUserId',
   'address',
+  'target',
 ] as const;
 
 export type Lookup = Partial<Record<(typeof lookupFields)[number], string>>;

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { KitProvider } from '@/components/KitProvider';
 import { useDevice, useDeviceLoaded } from '@/data/session/device';
 import { useAppFonts } from '@/lib/fonts';
 import { ThemeProvider } from '@/lib/theme';
@@ -28,7 +29,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeProvider preference={theme}>
             <ErrorBoundary>
-              <SessionGate />
+              <KitProvider>
+                <SessionGate />
+              </KitProvider>
             </ErrorBoundary>
           </ThemeProvider>
         </SafeAreaProvider>

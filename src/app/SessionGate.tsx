@@ -3,8 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Portal } from 'react-native-paper';
-import { KitProvider } from '@/components/KitProvider';
 import { SessionContext } from '@/data/session/session';
 import { useOpenSession } from '@/data/session/useOpenSession';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
@@ -21,29 +19,16 @@ export function SessionGate(): ReactElement {
   }, [colors]);
 
   return (
-    <View style={styles.page}>
+    <View role="main" style={styles.page}>
       <StatusBar style={scheme === 'dark' || session === null ? 'light' : 'dark'} />
-      {session === null && (
-        <KitProvider>
-          <View role="main" style={styles.page}>
-            <SignInScreen />
-          </View>
-        </KitProvider>
-      )}
+      {session === null && <SignInScreen />}
       {session && (
         <SessionContext key={session.uid} value={session}>
           <PersistQueryClientProvider
             client={session.queries.client}
             persistOptions={session.queries.persistOptions}
           >
-            <KitProvider>
-              {/* Sheets are drawn at this host, inside the session that their contents read. */}
-              <Portal.Host>
-                <View role="main" style={styles.page}>
-                  <SignedInApp />
-                </View>
-              </Portal.Host>
-            </KitProvider>
+            <SignedInApp />
           </PersistQueryClientProvider>
         </SessionContext>
       )}
