@@ -1,0 +1,57 @@
+import { FileMode } from 'expo-file-system';
+import { getThumbnailAsync } from 'expo-video-thumbnails';
+import type { MediaTools, SealedTake } from '@/services/mediaTools';
+import { compressVideo, movieAt } from './compressVideo';
+import { fileAt, files } from './files';
+import { wrapAac } from './mp4/wrapAac';
+
+/** Late enough for the exposure to have settled. */
+const POSTER_MS = 500;
+
+async function sealVoice(path: string): Promise<SealedTake | null> {
+  const wrapped = fileAt(`${path}.m4a`);
+  try {
+    wrapped.create({ overwrite: true });
+    const handle = wrapped.open(FileMode.WriteOnly);
+    const durationSec = await wrapAac(
+      (offset, length) => files.readPart(path, offset, length),
+      (bytes) => handle.writeBytes(bytes),
+    ).finally(() => handle.close());
+    if (durationSec !== null) return { uri: wrapped.uri, extension: 'm4a', durationSec };
+    wrapped.delete();
+    return null;
+  } catch {
+    // With no room for a second copy, the bare stream goes: it plays too.
+    if (wrapped.exists) wrapped.delete();
+    return { uri: fileAt(path).uri, extension: 'aac', durationSec: null };
+  }
+}
+
+export const mediaTools: MediaTools = {
+  compressVideo,
+
+  async makePoster(source, target) {
+    try {
+      const halfway = ((await movieAt(source))?.durationSec ?? 0) * 500;
+      const time = Math.floor(Math.min(POSTER_MS, halfway));
+      const frame = await getThumbnailAsync(fileAt(source).uri, { time, quality: 0.8 });
+      return await files.adopt(frame.uri, target);
+    } catch {
+      return null;
+    }
+  },
+
+  // No library of ours decodes sound on a phone, so a picked file has no waveform.
+  async measure(source) {
+    return { durationSec: (await movieAt(source))?.durationSec ?? null, waveform: [] };
+  },
+
+  async sealTake(path) {
+    const take = fileAt(path);
+    if (!take.exists) return null;
+    if (take.extension === '.aac') return sealVoice(path);
+    const movie = await movieAt(path);
+    if (!movie?.video && !movie?.audioCodec) return null;
+    return { uri: take.uri, extension: take.extension.slice(1), durationSec: movie.durationSec };
+  },
+};
