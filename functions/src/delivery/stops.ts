@@ -1,0 +1,82 @@
+import type { RecordOf } from '@domain/collections';
+import type { Deps } from '../lib/deps';
+import { liveAccount } from '../lib/liveAccount';
+import { find, read, refOf, stored } from '../lib/records';
+import { looksLikeToken } from '../lib/tokens';
+import { commitAndSend } from './dispatch/courier';
+import { undoStopWords } from './messages/noticeWords';
+import { notify } from './notices';
+import { profileOf } from './owners';
+import { retiredLink, stopId, stopUrlFor } from './stopLinks';
+
+export interface StopState {
+  ownerId: string;
+  address: string;
+  stopped: boolean;
+  /** False for a page's token, which the owner can copy: it may stop, but must not undo. */
+  undoesAtOnce: boolean;
+}
+
+async function linkOf(deps: Deps, token: string): Promise<RecordOf<'stopLinks'> | null> {
+  if (!looksLikeToken(token)) return null;
+  const [[stopLink], [delivery], [invite]] = await Promise.all([
+    find(deps, 'stopLinks', { token }),
+    find(deps, 'deliveries', { token }),
+    find(deps, 'sparkInvites', { token }),
+  ]);
+  const page = delivery ?? invite;
+  return stopLink ?? (page ? retiredLink(page) : null);
+}
+
+/** Takes the token of a stop link, or of any memory or Spark link that was ever sent. */
+export async function readStop(deps: Deps, token: string): Promise<StopState | null> {
+  const link = await linkOf(deps, token);
+  if (!link) return null;
+  const { ownerId, address, secret } = link;
+  const [account, stop] = await Promise.all([
+    liveAccount(deps, ownerId),
+    read(deps, 'stops', stopId(ownerId, address)),
+  ]);
+  return account && { ownerId, address, stopped: stop !== null, undoesAtOnce: secret };
+}
+
+/** Once for each stop, so that it cannot be used to pester. */
+function sendUndoLink(deps: Deps, { ownerId, address }: StopState): Promise<null> {
+  return commitAndSend(deps, async (work) => {
+    const [stop, sender, url] = await Promise.all([
+      work.read('stops', stopId(ownerId, address)),
+      profileOf(work, ownerId),
+      stopUrlFor(work, ownerId, address),
+    ]);
+    if (!stop) return;
+    await notify(work, {
+      ownerId,
+      key: `undoStop/${stop.id}/${stop.stoppedAt}`,
+      to: { channel: address.includes('@') ? 'email' : 'sms', address, despiteStop: true },
+      ...undoStopWords(sender, url),
+    });
+  });
+}
+
+/** Where the token cannot undo at once, undoing sends the address a link that can. */
+export async function setStopped(
+  deps: Deps,
+  token: string,
+  stopped: boolean,
+): Promise<StopState | null> {
+  const state = await readStop(deps, token);
+  if (!state || state.stopped === stopped) return state;
+  if (!stopped && !state.undoesAtOnce) {
+    await sendUndoLink(deps, state);
+    return state;
+  }
+  const { ownerId, address } = state;
+  const ref = refOf(deps, 'stops', stopId(ownerId, address));
+  const stop = { ownerId, address: address.toLowerCase(), stoppedAt: deps.clock() };
+  return deps.db.runTransaction(async (tx) => {
+    if (!(await liveAccount(deps, ownerId, tx))) return null;
+    if (stopped) tx.set(ref, stored('stops', stop));
+    else tx.delete(ref);
+    return { ...state, stopped };
+  });
+}
