@@ -1,0 +1,40 @@
+import { Refusal } from '@domain/refusal';
+import type { Handler } from '../lib/area';
+import type { Deps } from '../lib/deps';
+import { find, read, refOf, stored } from '../lib/records';
+import { isKeyOf } from './keys';
+import { discard, requireStore, retire } from './ledger';
+import { uploadIdOf } from './startUpload';
+
+async function removePhoto(deps: Deps, uid: string, key: string): Promise<void> {
+  const store = requireStore(deps);
+  const purge = await deps.db.runTransaction(async (tx) => {
+    if ((await read(deps, 'users', uid, tx))?.photoKey !== key) return null;
+    const photos = await find(
+      deps,
+      'uploads',
+      { ownerId: uid, target: 'profile', status: 'done' },
+      tx,
+    );
+    tx.update(refOf(deps, 'users', uid), stored('users', { photoKey: null }));
+    return retire(deps, tx, photos);
+  });
+  if (purge) await store.remove(key).then(purge);
+  else if ((await store.size(key)) !== null) {
+    throw new Refusal(
+      'failed-precondition',
+      'That file is in use. Delete its memory to remove it.',
+    );
+  }
+}
+
+export const removeMedia: Handler<'removeMedia'> = async (deps, uid, { key }) => {
+  if (isKeyOf(uid, key)) await removePhoto(deps, uid, key);
+  else if (key.includes('/')) throw new Refusal('not-found', 'That file is not in your account.');
+  else {
+    const upload = await read(deps, 'uploads', uploadIdOf(uid, key));
+    if (upload)
+      await discard(deps, upload, ({ status }) => status !== 'done' && status !== 'failed');
+  }
+  return null;
+};
