@@ -1,0 +1,47 @@
+import { limits } from '@domain/limits';
+import type { Audience } from '@domain/recipients';
+import { cleanText, plural } from '@domain/text';
+import { useRef, useState } from 'react';
+import { useOutbox } from '@/data/session/session';
+
+export interface Letter {
+  text: string;
+  error: string | null;
+  change: (text: string) => void;
+  /** The draft's id, or null, with `error` saying why it cannot go on. */
+  finish: () => string | null;
+}
+
+/** A letter that is a draft from its first word. Text past the limit is kept, but cannot go on. */
+export function useLetter(audience?: Audience): Letter {
+  const outbox = useOutbox();
+  const memoryId = useRef<string | null>(null);
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string | null>(null);
+
+  function change(typed: string): void {
+    const words = cleanText(typed);
+    const over = words.length - limits.text;
+    setText(typed);
+    setError(
+      over > 0
+        ? `This is ${plural(over, 'character')} too long for one letter. Nothing has been cut.`
+        : null,
+    );
+    if (!memoryId.current) {
+      if (words) memoryId.current = outbox.addLetter(words, audience);
+    } else if (words) {
+      outbox.edit(memoryId.current, { text: words });
+    } else {
+      void outbox.discard(memoryId.current);
+      memoryId.current = null;
+    }
+  }
+
+  function finish(): string | null {
+    if (!memoryId.current) setError('Write a few words first.');
+    return error ? null : memoryId.current;
+  }
+
+  return { text, error, change, finish };
+}
