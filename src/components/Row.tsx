@@ -13,6 +13,7 @@ export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' |
   subtitleTone?: Tone;
   /** Quiet text at the end, such as a setting's value. */
   value?: string | null;
+  valueTone?: Tone;
   icon?: IconName;
   /** An avatar or a cover. It makes the title bold. */
   leading?: ReactNode;
@@ -35,6 +36,7 @@ export function Row({
   subtitle,
   subtitleTone = 'quiet',
   value,
+  valueTone = 'quiet',
   icon,
   leading,
   mark,
@@ -67,7 +69,7 @@ export function Row({
         ) : null}
       </View>
       {value ? (
-        <Text tone="quiet" style={styles.value}>
+        <Text tone={valueTone} style={styles.value}>
           {value}
         </Text>
       ) : null}

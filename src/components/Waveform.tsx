@@ -1,3 +1,4 @@
+import { resampleWaveform } from '@domain/waveform';
 import { useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -17,14 +18,6 @@ interface WaveformProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function fit(values: readonly number[], count: number): number[] {
-  return Array.from({ length: count }, (_, bar) => {
-    const from = Math.floor((bar * values.length) / count);
-    const to = Math.max(from + 1, Math.floor(((bar + 1) * values.length) / count));
-    return values.slice(from, to).reduce((sum, value) => sum + value, 0) / (to - from);
-  });
-}
-
 export function Waveform({
   values,
   height,
@@ -41,7 +34,7 @@ export function Waveform({
   const step = barWidth + gap;
   const count = Math.floor((room + gap) / step);
   const start = (room - (count - 1) * step) / 2;
-  const bars = fit(values, count).map((level, bar) => {
+  const bars = resampleWaveform(values, count).map((level, bar) => {
     const length = Math.max(1, ((height - barWidth) * Math.min(100, level)) / 100);
     return `M${start + bar * step} ${((height - length) / 2).toFixed(1)}v${length.toFixed(1)}`;
   });

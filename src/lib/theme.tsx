@@ -1,3 +1,4 @@
+import type { ThemePreference } from '@domain/records/user';
 import { createContext, use, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Appearance, Platform, StyleSheet, useColorScheme } from 'react-native';
 import {
@@ -9,8 +10,6 @@ import {
 } from 'react-native-paper';
 import { useReducedMotion } from './motion';
 import { fonts, palettes, type Palette, type Scheme } from './tokens';
-
-export type ThemePreference = Scheme | 'system';
 
 export interface Theme {
   scheme: Scheme;
