@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { plural } from '../text';
 import { jobRunSchema } from './account';
 import { instant, maybe, owned } from './fields';
 
@@ -23,9 +24,9 @@ export const exportJobSchema = z.object({
   /** From 0 to 1. */
   progress: z.number().default(0),
   zips: z.array(zipSchema).default([]),
-  /** How many files could not be read, and the first of their names. The zips list them all. */
-  unreadableCount: z.number().default(0),
-  unreadable: z.array(z.string()).default([]),
+  /** How many files are left out, and the first of them by name and cause. The zips list all. */
+  missingCount: z.number().default(0),
+  missing: z.array(z.string()).default([]),
   token: maybe(z.string()),
   /** When the link stops, and the sweep erases the zips and this record. */
   expiresAt: maybe(instant),
@@ -55,4 +56,21 @@ export const exportCollections = {
 export function currentExport(jobs: readonly ExportJob[], now: number): ExportJob | null {
   const live = jobs.filter((job) => now < (job.expiresAt ?? Infinity));
   return live.sort((a, b) => b.createdAt - a.createdAt)[0] ?? null;
+}
+
+export function exportBytes({ zips }: Pick<ExportJob, 'zips'>): number {
+  return zips.reduce((total, zip) => total + zip.sizeBytes, 0);
+}
+
+type Missing = Pick<ExportJob, 'missing' | 'missingCount'>;
+
+export function missingTitle({ missingCount }: Pick<Missing, 'missingCount'>): string {
+  return `${plural(missingCount, 'file is', 'files are')} not in this export`;
+}
+
+export function missingLines({ missing, missingCount }: Missing): string[] {
+  const more = missingCount - missing.length;
+  return more > 0
+    ? [...missing, `${plural(more, 'more is', 'more are')} named in the export itself`]
+    : missing;
 }
