@@ -10,6 +10,8 @@ export async function buildPageAssets(outDir: string): Promise<void> {
     bundle: true,
     minify: true,
     target: ['safari14', 'chrome87', 'firefox78'],
+    // Safari 14 has destructuring, though esbuild counts it only from 14.1 and cannot lower it.
+    supported: { destructuring: true },
     logLevel: 'silent',
   };
   await Promise.all([
@@ -20,6 +22,8 @@ export async function buildPageAssets(outDir: string): Promise<void> {
         'styles/fonts.css',
         'browser/memory.ts',
         'browser/answer.ts',
+        '../account/export/archive/archive.css',
+        '../account/export/archive/archive.ts',
       ],
       loader: { '.woff2': 'file' },
       assetNames: 'fonts/[name]-[hash]',

@@ -34,6 +34,10 @@ h1 {
   font: 400 2.25rem/1.1 var(--serif);
   letter-spacing: -0.01em;
 }
+h1.modest {
+  font-size: 1.875rem;
+  line-height: 1.25;
+}
 a {
   color: inherit;
 }
@@ -131,6 +135,16 @@ button {
 .button:disabled {
   opacity: 0.6;
   cursor: default;
+}
+.plain {
+  display: table;
+  min-height: 44px;
+  margin: 0 auto;
+  padding: 10px 12px;
+  font-size: 1rem;
+  font-weight: 600;
+  text-decoration: underline;
+  text-underline-offset: 3px;
 }
 .round {
   display: grid;

@@ -24,7 +24,7 @@
   background: var(--well);
   font-size: 24px;
 }
-.code-label {
+.field-label {
   display: block;
   margin: 24px 0 8px;
   font-weight: 600;

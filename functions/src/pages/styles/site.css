@@ -1,3 +1,6 @@
 @import './tokens.css';
 @import './base.css';
 @import './message.css';
+@import './player.css';
+@import './memory.css';
+@import './answer.css';
