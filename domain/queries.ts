@@ -28,7 +28,6 @@ export const lookupFields = [
   'token',
   'status',
   'pushUserId',
-  'address',
   'target',
 ] as const;
 

@@ -11,14 +11,22 @@ export const DISCARD_CHANGES: Question = {
 };
 
 /** Asks before a screen with unsaved input is left. Call the result once it is saved. */
-export function useLeaveGuard(unsaved: boolean, question = DISCARD_CHANGES): () => void {
+export function useLeaveGuard(
+  unsaved: boolean,
+  question = DISCARD_CHANGES,
+  onLeave?: () => void,
+): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const saved = useRef(false);
 
   usePreventRemove(unsaved, ({ data }) => {
     if (saved.current) return navigation.dispatch(data.action);
-    void confirm(question).then((leave) => leave && navigation.dispatch(data.action));
+    void confirm(question).then((leave) => {
+      if (!leave) return;
+      onLeave?.();
+      navigation.dispatch(data.action);
+    });
   });
 
   return () => {

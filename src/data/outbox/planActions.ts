@@ -1,3 +1,4 @@
+import type { MemoryContent } from '@domain/records/memory';
 import type { Timing } from '@domain/timing';
 import { requireConnection } from '../server/errors';
 import { recordKey, type OutboxContext } from './context';
@@ -12,7 +13,7 @@ import { newEntry } from './state';
  */
 export interface PlanActions {
   /** Sends, schedules or holds a memory. For a draft this works offline. */
-  plan(memoryId: string, timing: Timing): Promise<void>;
+  plan(memoryId: string, timing: Timing, changes?: MemoryContent): Promise<void>;
   /** Resolves with the state that it is left in: what had not left this phone is a draft again. */
   cancel(memoryId: string): Promise<'draft' | 'cancelled'>;
   discard(memoryId: string): Promise<void>;
@@ -24,7 +25,7 @@ export interface PlanActions {
 
 export function planActions(
   context: OutboxContext,
-  { forget, syncDirectory }: EditActions & DirectoryActions,
+  { edit, forget, syncDirectory }: EditActions & DirectoryActions,
 ): PlanActions {
   const { storage, runner, remote, clock, newId, isOnline } = context;
 
@@ -52,18 +53,28 @@ export function planActions(
     await hearBack(id);
   }
 
+  /** Not queued: changes meant for a new date must not arrive later by themselves, under the old one. */
+  async function saveAtOnce(id: string, changes: MemoryContent): Promise<void> {
+    await remote.saveMemory({ id, draft: null, changes, beforeWrite: () => Promise.resolve() });
+    storage.patch(id, { changes });
+  }
+
   function sync(id: string): Promise<void> {
     return onServer(id, () => saveChanges(context, id));
   }
 
   return {
     sync,
-    async plan(memoryId, timing) {
-      if (timingIsLocal(memoryId)) return choose(memoryId, timing);
+    async plan(memoryId, timing, changes) {
+      if (timingIsLocal(memoryId)) {
+        if (changes) edit(memoryId, changes);
+        return choose(memoryId, timing);
+      }
       const chosenAt = clock();
       await syncDirectory();
       await onServer(memoryId, async () => {
         await saveChanges(context, memoryId);
+        if (changes) await saveAtOnce(memoryId, changes);
         await remote.call('planMemory', { memoryId, timing, chosenAt, phoneNow: clock() });
         storage.patch(memoryId, { choice: { timing, chosenAt, stage: 'accepted' } });
       });

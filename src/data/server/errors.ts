@@ -14,3 +14,6 @@ export function explain(error: unknown): string {
     ? error.message
     : 'This needs a connection, and Tillthen did not answer. Nothing was lost. Please try again.';
 }
+
+export const NO_MEDIA_STORE =
+  'Tillthen cannot send recordings yet. This one is safe on this phone, and written memories go out as usual.';

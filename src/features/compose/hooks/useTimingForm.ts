@@ -1,0 +1,63 @@
+import type { Memory } from '@domain/records/memory';
+import { timingOf, timingProblem, timingSchema, type Timing } from '@domain/timing';
+import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
+import { tomorrowMorning } from '../timing/suggestions';
+
+/** Each option keeps its own values, so that looking at another loses nothing. */
+export interface TimingFields {
+  mode: Exclude<Timing['mode'], 'draft'>;
+  dateAt: number;
+  label: string;
+  milestoneAt: number | null;
+}
+
+export interface TimingForm {
+  fields: TimingFields;
+  change: (fields: Partial<TimingFields>) => void;
+  timing: Timing;
+  /** It differs from what the form opened with. */
+  changed: boolean;
+  errors: { label?: string; date?: string };
+  /** The timing if it can be chosen right now. Otherwise null, with `errors` saying why. */
+  check: () => Timing | null;
+}
+
+function fieldsFor(timing: Timing): TimingFields {
+  return {
+    mode: timing.mode === 'draft' ? 'now' : timing.mode,
+    dateAt: ('sendAt' in timing ? timing.sendAt : null) ?? tomorrowMorning(Date.now()),
+    label: timing.mode === 'milestone' ? timing.label : '',
+    milestoneAt: timing.mode === 'milestone' ? timing.sendAt : null,
+  };
+}
+
+function timingFrom({ mode, dateAt, label, milestoneAt }: TimingFields): Timing {
+  if (mode === 'now') return { mode };
+  return mode === 'date' ? { mode, sendAt: dateAt } : { mode, label, sendAt: milestoneAt };
+}
+
+export function useTimingForm(memory: Memory): TimingForm {
+  const [opened] = useState(() => fieldsFor(timingOf(memory)));
+  const [fields, setFields] = useState(opened);
+  const [errors, setErrors] = useState<TimingForm['errors']>({});
+  const timing = timingFrom(fields);
+
+  return {
+    fields,
+    timing,
+    errors,
+    changed: !shallow(timing, timingFrom(opened)),
+    change(changes) {
+      const next = { ...fields, ...changes };
+      setFields(next);
+      setErrors({ date: timingProblem(timingFrom(next), Date.now()) ?? undefined });
+    },
+    check() {
+      const { data, error } = timingSchema.safeParse(timing);
+      const date = timingProblem(timing, Date.now()) ?? undefined;
+      setErrors({ date, label: error?.issues[0]?.message });
+      return data && !date ? data : null;
+    },
+  };
+}
