@@ -1,0 +1,60 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export function button(within: Page | Locator, name: string): Locator {
+  return within.getByRole('button', { name, exact: true });
+}
+
+export function textbox(within: Page | Locator, name: string): Locator {
+  return within.getByRole('textbox', { name, exact: true });
+}
+
+/** Text on the screen in front. Those beneath it stay in the page. */
+export function shown(page: Page, text: string | RegExp): Locator {
+  return page
+    .getByText(text)
+    .and(page.locator(':not([aria-hidden="true"] *)'))
+    .filter({ visible: true })
+    .first();
+}
+
+export async function fillCompose(page: Page, title: string, ...recipients: string[]) {
+  await textbox(page, 'Title').fill(title);
+  for (const name of recipients) await page.getByRole('checkbox', { name }).click();
+}
+
+/** Presses Send, and waits for Memory Detail. */
+export async function sendAs(page: Page, title: string, ...recipients: string[]) {
+  await fillCompose(page, title, ...recipients);
+  await button(page, 'Send').click();
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+}
+
+export async function addPersonFromCompose(page: Page, name: string, email: string) {
+  await button(page, 'Add a person').click();
+  await textbox(page, 'Name').fill(name);
+  await textbox(page, 'Email').fill(email);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('checkbox', { name })).toBeChecked();
+}
+
+export async function setSendAt(page: Page, date: string, time: string) {
+  await page.getByLabel('Send on, date').fill(date);
+  await page.getByLabel('Send on, time').fill(time);
+  await page.getByLabel('Send on, time').blur();
+}
+
+export async function openMemory(page: Page, title: string) {
+  await page
+    .getByRole('button', { name: new RegExp(`^${title}, `) })
+    .first()
+    .click();
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+}
+
+/** Presses a button in the sheet or dialog with this title. */
+export async function answer(page: Page, title: string | RegExp, label: string) {
+  await page
+    .getByRole('dialog', { name: title })
+    .getByRole('button', { name: new RegExp(`^${label}`) })
+    .click();
+}
