@@ -1,3 +1,4 @@
+import type { PersonContent } from '../records/person';
 import { fold, matcherFor } from '../text';
 import { latinDigits } from './reading';
 
@@ -13,6 +14,10 @@ export function searchText(
   phones: readonly string[] = [],
 ): string {
   return fold([...words, ...phones.map(digitsOf)].join('\n'));
+}
+
+export function personSearchText({ name, relationship, email, phone }: PersonContent): string {
+  return searchText([name, relationship, email], [phone ?? '']);
 }
 
 /** As any search, but "020 7946" also finds +442079460958. */

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { callingCode, countries, countryName, type Country } from '@domain/contacts/countries';
 import { fold, matcherFor } from '@domain/text';
 import { spacing } from '@/lib/tokens';
 import { EmptyState } from '../EmptyState';
+import { RowList } from '../RowList';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
 import { TickRow } from '../TickRow';
@@ -41,13 +41,11 @@ function CountryList({ value, onChange }: CountryListProps): ReactElement {
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlashList
+      <RowList
         data={shown}
         keyExtractor={(country) => country}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<EmptyState icon="search" title="Nothing matches" />}
+        query={query}
+        empty={<EmptyState icon="search" title="Nothing matches" />}
         renderItem={({ item }) => (
           <TickRow
             role="radio"
@@ -86,5 +84,4 @@ export function CountrySheet({
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-  list: { paddingHorizontal: spacing.gutter },
 });

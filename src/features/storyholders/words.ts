@@ -4,6 +4,7 @@ import { DAY } from '@domain/limits';
 import type { Group, Person, PersonContent } from '@domain/records/person';
 import { firstName, listNames, plural } from '@domain/text';
 import { formatAhead } from '@/lib/dates';
+import { dotted } from '@/lib/dotted';
 
 const BIRTHDAY_IS_NEAR = 42 * DAY;
 
@@ -13,10 +14,6 @@ export interface Tally {
   /** Sent or waiting. */
   memories: number;
   waiting: number;
-}
-
-export function dotted(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function addressLine({ email, phone }: PersonContent): string {

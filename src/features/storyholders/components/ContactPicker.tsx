@@ -6,13 +6,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { CountrySheet } from '@/components/phone/CountrySheet';
 import { SearchField } from '@/components/SearchField';
+import { RowList } from '@/components/RowList';
 import { spacing } from '@/lib/tokens';
 import type { RawContact } from '@/services/contacts';
 import type { ListedContact } from '../hooks/useAddressBook';
 import type { Importing } from '../hooks/useImport';
 import { ContactRow } from './ContactRow';
 import { NothingMatches } from './NothingMatches';
-import { RowList } from './RowList';
 
 interface ContactPickerProps {
   listed: ListedContact[];

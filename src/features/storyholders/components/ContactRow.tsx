@@ -7,12 +7,13 @@ import { Chip } from '@/components/Chip';
 import { IconDisc } from '@/components/IconDisc';
 import { Row } from '@/components/Row';
 import { TickRow } from '@/components/TickRow';
+import { dotted } from '@/lib/dotted';
 import { makeStyles } from '@/lib/theme';
 import { spacing } from '@/lib/tokens';
 import type { RawContact } from '@/services/contacts';
 import type { ListedContact } from '../hooks/useAddressBook';
 import type { Importing } from '../hooks/useImport';
-import { addressLine, dotted } from '../words';
+import { addressLine } from '../words';
 
 const AVATAR = 40;
 

@@ -1,0 +1,97 @@
+export const bonds = {
+  elder: 'A parent or grandparent',
+  child: 'A child or grandchild',
+  partner: 'A partner',
+  sibling: 'A brother or sister',
+  friend: 'A friend',
+} as const;
+
+export type Bond = keyof typeof bonds;
+
+type Prompts = readonly (readonly [text: string, ...onlyFor: Bond[]])[];
+
+/** By theme. A prompt that names no bond suits anyone. */
+export const promptsByTheme: Record<string, Prompts> = {
+  Childhood: [
+    ['What did the kitchen smell like when you were small?'],
+    ['Walk me through the first home you remember, starting at the front door.'],
+    ['What could you hear from your bed at night as a child?'],
+    ['What is the most trouble you ever got into, and was it worth it?'],
+    ['What did you believe for years that turned out not to be true?'],
+    ['What was the first thing you saved up for?'],
+    ['How did you get to school, and what did you pass on the way?', 'elder'],
+    ['What did we get away with that nobody ever found out about?', 'sibling', 'friend'],
+    ['What is the very first thing you can remember?', 'child'],
+  ],
+  Family: [
+    ['Who is the oldest relative you ever met? Tell me what they were like.'],
+    ['Which saying did you grow up with that you now hear yourself repeat?'],
+    ['Choose one thing in your home that was handed down, and tell me its story.'],
+    ['Talk me through the dish that nobody else makes properly.'],
+    ['What did your mother do when she thought nobody was watching?', 'elder'],
+    ['What was your father like on a good day?', 'elder'],
+    ['Which family story do I always tell wrong?', 'sibling', 'elder'],
+    ['Which of our rules at home would you keep, and which would you throw out?', 'child'],
+    ['What do you remember about our home that I was too young or too busy to notice?', 'sibling'],
+  ],
+  'You and me': [
+    ['Tell me about a time we could not stop laughing.'],
+    ['Find a photo of us that you love. What happened just before it was taken?'],
+    ['What is something you have always meant to tell me?'],
+    ['Tell me about the day I was born, from where you were.', 'elder'],
+    ['What was I like at five years old?', 'elder'],
+    ['What do we do together that you hope we never stop doing?', 'child', 'partner'],
+    ['How would you describe me to someone who had never met me?', 'child', 'friend'],
+    ['What did you really think of me the first time we met?', 'friend', 'partner'],
+    ['What was our silliest quarrel, and who was right?', 'sibling', 'partner'],
+    ['When did we stop being only family and become friends?', 'sibling'],
+  ],
+  'Love and friendship': [
+    ['Who was your first real friend, and what became of them?'],
+    ['Which song takes you straight back to one person?'],
+    ['Tell me about a kindness from a stranger that you have never forgotten.'],
+    ['Who do you miss, and what would you tell them about this year?'],
+    ['Where did you go on a Saturday night when you were twenty?', 'elder'],
+    ['Tell me about the first time you fell in love.', 'elder', 'friend'],
+    ['When did you first know about us?', 'partner'],
+    ['Which ordinary day of ours would you like to live again?', 'partner'],
+    ['What do you remember of the first place we shared?', 'partner'],
+    ['When did you know that we would stay friends?', 'friend'],
+  ],
+  'Work and places': [
+    [
+      'What was your first job, and what did you do with your first pay?',
+      'elder',
+      'friend',
+      'partner',
+    ],
+    ['What can your hands do without thinking, and who taught them?'],
+    ['Tell me about something you made that you are still proud of.'],
+    ['Describe a place you loved that is no longer there.'],
+    ['Tell me about a journey on which everything went wrong.'],
+    ['Where do you go when you need to think?'],
+    ['What did you take with you on the day you left home?', 'elder', 'sibling'],
+    ['What do you remember from the back seat on our long trips?', 'sibling', 'child'],
+    ['Tell me about the time we got lost together.', 'friend', 'partner'],
+  ],
+  'Looking back': [
+    ['Which small decision ended up changing everything?'],
+    ['When were you braver than you felt?'],
+    ['What have you changed your mind about?'],
+    ['What got you through your hardest year?', 'elder', 'friend', 'sibling', 'partner'],
+    ['Which piece of advice are you glad you ignored?'],
+    ['What was part of every day when you were young that has quite disappeared?', 'elder'],
+    ['Which day in history do you remember, and where were you standing?', 'elder'],
+    ['What should the children in our family know about you in fifty years?', 'elder', 'sibling'],
+  ],
+  'Right now': [
+    ['Show me the view from your window, and tell me what you notice in it.'],
+    ['Take me through an ordinary day, from the moment you wake.'],
+    ['What is in your pockets or your bag, and why?'],
+    ['Sing or say something that you know by heart.'],
+    ['What are you looking forward to?'],
+    ['Tell me your best joke.', 'child', 'friend'],
+    ['What do you think your life will be like in twenty years?', 'child'],
+    ['What do people my age not understand about being your age?', 'child', 'elder'],
+  ],
+};
