@@ -1,5 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,7 +13,13 @@ import { SessionGate } from './SessionGate';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function App({ services }: { services: Services }): ReactElement | null {
+interface AppProps {
+  services: Services;
+  /** Anything that one of the services has to draw, such as a sheet of its own. */
+  children?: ReactNode;
+}
+
+export function App({ services, children }: AppProps): ReactElement | null {
   const theme = useDevice((device) => device.theme);
   const fontsLoaded = useAppFonts();
   const ready = useDeviceLoaded() && fontsLoaded;
@@ -31,6 +37,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
             <ErrorBoundary>
               <KitProvider>
                 <SessionGate />
+                {children}
               </KitProvider>
             </ErrorBoundary>
           </ThemeProvider>

@@ -4,6 +4,7 @@ import { AudioPlayer } from '@/components/media/AudioPlayer';
 import { OptionCard } from '@/components/OptionCard';
 import type { MemoryView } from '@/data/memories/memoryView';
 import { useAction } from '@/data/server/useAction';
+import { spacing } from '@/lib/tokens';
 import { useServices } from '@/services/services';
 import { useMediaUri } from '../hooks/useMediaUri';
 import { Heading } from './Heading';
