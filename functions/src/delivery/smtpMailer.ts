@@ -22,6 +22,11 @@ const DEADLINE_MS = 60_000;
 
 const ONE_ADDRESS = /^[^\s@<>(),;:"]+@[^\s@<>(),;:"]+$/;
 
+/** Mail apps decode "=?…?=" in a header, unless an invisible word joiner breaks its opening. */
+function headerText(text: string): string {
+  return cleanLine(text).replaceAll('=?', '=\u2060?');
+}
+
 function failureOf({ code, command, response = '', responseCode }: NodemailerError): Failure {
   // A refused greeting or login is the service's trouble, and says nothing of the recipient.
   if (code !== 'EENVELOPE' && code !== 'EMESSAGE') return 'unreachable';
@@ -55,9 +60,9 @@ export function createSmtpMailer({ url, from, silenceMs = 20_000 }: SmtpOptions)
       if (!ONE_ADDRESS.test(to)) throw new Undelivered('addressNotFound');
       await transport
         .sendMail({
-          from: { name: cleanLine(fromName), address: from },
+          from: { name: headerText(fromName), address: from },
           to: { name: '', address: to },
-          subject: cleanLine(subject),
+          subject: headerText(subject),
           html,
           text,
           messageId: `<${messageId}@${domain}>`,

@@ -12,12 +12,12 @@ export function stopLabel({ sender }: Message): string {
   return `Stop messages from ${sender?.name ?? 'this sender'}`;
 }
 
-function titleSize({ length }: string): number {
-  return length <= 30 ? 40 : length <= 90 ? 32 : 25;
+function titleSize({ sender, title: { length } }: Message): number {
+  return sender && length <= 30 ? 40 : length <= 90 ? 32 : 25;
 }
 
 export function MailDocument({ message, stopUrl }: Props): ReactElement {
-  const { sender, subject, title, paragraphs, details, button, hint } = message;
+  const { sender, subject, title, paragraphs, detail, milestone, button, hint } = message;
   return (
     <html lang="en">
       <head>
@@ -44,7 +44,7 @@ export function MailDocument({ message, stopUrl }: Props): ReactElement {
                       </p>
                     </>
                   )}
-                  <h1 dir="auto" style={{ ...styles.title, fontSize: titleSize(title) }}>
+                  <h1 dir="auto" style={{ ...styles.title, fontSize: titleSize(message) }}>
                     {title}
                   </h1>
                   {paragraphs.map((paragraph, index) => (
@@ -52,11 +52,16 @@ export function MailDocument({ message, stopUrl }: Props): ReactElement {
                       {paragraph}
                     </p>
                   ))}
-                  {details.map((detail) => (
-                    <p key={detail} className="quiet" style={styles.detail}>
+                  {detail && (
+                    <p className="quiet" style={styles.detail}>
                       {detail}
                     </p>
-                  ))}
+                  )}
+                  {milestone && (
+                    <p className="quiet" style={styles.detail}>
+                      Kept for <i style={styles.accent}>{milestone}</i>
+                    </p>
+                  )}
                   {button && (
                     <a href={button.url} className="button" style={styles.button}>
                       {button.label}
@@ -70,7 +75,7 @@ export function MailDocument({ message, stopUrl }: Props): ReactElement {
                   <div className="quiet" style={styles.footer}>
                     <p style={styles.wordmark}>
                       <b>Till</b>
-                      <i style={styles.then}>then</i>
+                      <i style={styles.accent}>then</i>
                     </p>
                     {stopUrl && (
                       <a href={stopUrl} className="quiet" style={styles.stop}>
@@ -98,7 +103,7 @@ const styles = {
   body: { margin: 0, background: light.page },
   page: { tableLayout: 'fixed', background: light.page, color: light.ink },
   cell: { padding: '56px 24px 32px', fontFamily: fonts.sans, lineHeight: 1.5 },
-  column: { maxWidth: 440, textAlign: 'center', wordWrap: 'break-word' },
+  column: { maxWidth: 440, textAlign: 'center', wordWrap: 'break-word', textWrap: 'balance' },
   avatar: {
     width: 56,
     margin: '0 auto 16px',
@@ -147,6 +152,6 @@ const styles = {
     color: light.quiet,
   },
   wordmark: { margin: 0, fontSize: 17 },
-  then: { fontFamily: fonts.serif, fontSize: 18 },
+  accent: { fontFamily: fonts.serif, fontSize: 18 },
   stop: { display: 'block', padding: '12px 0', color: light.quiet, fontSize: 14 },
 } satisfies Record<string, CSSProperties>;

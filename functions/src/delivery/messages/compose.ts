@@ -49,10 +49,10 @@ export function memoryMessage(
         : `A ${noun} for ${to}, from ${from}`,
     title: memory.title,
     paragraphs: [`A ${noun} for ${to}`],
-    details: [
-      memory.createdAt ? `${made} ${formatLongDate(memory.createdAt, sender.timeZone)}` : '',
-      memory.milestoneLabel ? `Kept for ${memory.milestoneLabel}` : '',
-    ].filter(Boolean),
+    detail: memory.createdAt
+      ? `${made} ${formatLongDate(memory.createdAt, sender.timeZone)}`
+      : null,
+    milestone: memory.milestoneLabel,
     button: { label: action, url },
     hint: hintFor(envelope),
     brief: `A ${noun} for ${shorten(to, NAME_IN_TEXT)}. Open it, or stop messages:`,
@@ -74,7 +74,8 @@ export function inviteMessage(
     subject: `${what} ${to}, from ${from}`,
     title: prompt,
     paragraphs: [`${what} ${to}`],
-    details: ['Write a few words, record your voice, or add a photo or video.'],
+    detail: 'Write a few words, record your voice, or add a photo or video.',
+    milestone: null,
     button: { label: 'Answer', url },
     hint: hintFor(envelope),
     brief: `${what} ${shorten(to, NAME_IN_TEXT)}. Answer, or stop messages:`,
@@ -83,14 +84,14 @@ export function inviteMessage(
 
 export function noticeMessage(notice: Pick<Notice, 'id' | 'title' | 'body' | 'button'>): Message {
   const { id, title, body, button } = notice;
-  const paragraphs = body.split(/\n{2,}/);
   return {
     id,
     sender: null,
     subject: title,
     title,
-    paragraphs,
-    details: [],
+    paragraphs: body.split(/\n{2,}/),
+    detail: null,
+    milestone: null,
     button,
     hint: null,
     brief: cleanLine(body),

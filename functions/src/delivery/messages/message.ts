@@ -22,8 +22,9 @@ export interface Message {
   subject: string;
   title: string;
   paragraphs: string[];
-  /** Quiet lines under the paragraphs. */
-  details: string[];
+  /** A quiet line under the paragraphs. */
+  detail: string | null;
+  milestone: string | null;
   button: Button | null;
   /** A quiet line under the button. */
   hint: string | null;

@@ -10,12 +10,13 @@ function fromName({ sender }: Message, max = Infinity): string {
 }
 
 function plainText(message: Message, stopUrl: string | null): string {
-  const { sender, title, paragraphs, details, button, hint } = message;
+  const { sender, title, paragraphs, detail, milestone, button, hint } = message;
   return [
     sender?.label,
     title,
     ...paragraphs,
-    details.join('\n'),
+    detail,
+    milestone && `Kept for ${milestone}`,
     button && `${button.label}:\n${button.url}`,
     hint,
     stopUrl && `${stopLabel(message)}:\n${stopUrl}`,
