@@ -10,11 +10,7 @@ export function textbox(within: Page | Locator, name: string): Locator {
 
 /** Text on the screen in front. Those beneath it stay in the page. */
 export function shown(page: Page, text: string | RegExp): Locator {
-  return page
-    .getByText(text)
-    .and(page.locator(':not([aria-hidden="true"] *)'))
-    .filter({ visible: true })
-    .first();
+  return page.getByText(text).filter({ visible: true }).first();
 }
 
 export async function fillCompose(page: Page, title: string, ...recipients: string[]) {

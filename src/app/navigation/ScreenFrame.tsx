@@ -6,6 +6,7 @@ import { OfflineStrip } from '@/components/OfflineStrip';
 import { useOutbox } from '@/data/session/session';
 import { useOnline } from '@/lib/network';
 import { makeStyles } from '@/lib/theme';
+import { Coverable } from './Coverable';
 
 const FULL =
   'This phone could not save your latest change. Free some space before closing Tillthen.';
@@ -17,7 +18,7 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactElement
   const cannotSave = useStore(useOutbox().activity, (activity) => activity.cannotSave);
   const shown = !useOnline() || cannotSave;
   return (
-    <View style={styles.fill}>
+    <Coverable>
       {shown && (
         <View style={[styles.strip, { paddingTop: insets.top }]}>
           <OfflineStrip message={cannotSave ? FULL : undefined} />
@@ -26,11 +27,10 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactElement
       <SafeAreaInsetsContext value={shown ? { ...insets, top: 0 } : insets}>
         {children}
       </SafeAreaInsetsContext>
-    </View>
+    </Coverable>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  fill: { flex: 1 },
   strip: { backgroundColor: colors.well },
 }));
