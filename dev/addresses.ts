@@ -35,3 +35,9 @@ export function addressesAt(host: string, offset: number): Addresses {
     functionUrl: (name) => `${url('functions')}/${PROJECT_ID}/us-central1/${name}`,
   };
 }
+
+/** The stack whose app is at this "host:port", so that one build works with any stack. */
+export function addressesOfApp(hostAndPort: string): Addresses {
+  const { hostname, port } = new URL(`http://${hostAndPort}`);
+  return addressesAt(hostname, Number(port) - DEV_PORTS.app);
+}

@@ -1,8 +1,17 @@
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+import release from '../app.config';
+
+const { name, slug, version, scheme, userInterfaceStyle } = release;
+
+// Native builds come from the repo root, so this root needs no plugins or permissions.
 export default {
-  name: 'Tillthen',
-  slug: 'tillthen',
-  scheme: 'tillthen',
-  version: '1.0.0',
-  userInterfaceStyle: 'automatic',
+  name,
+  slug,
+  version,
+  scheme,
+  userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-};
+  web: { favicon: '../assets/favicon.png' },
+} satisfies ExpoConfig;
