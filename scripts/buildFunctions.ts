@@ -4,11 +4,13 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import manifest from '../functions/package.json';
+import { buildPageAssets } from './buildPageAssets';
 
 async function buildFunctions(entry = 'functions/index.ts', folder = 'functions'): Promise<void> {
   const outfile = path.resolve(folder, manifest.main);
   await rm(path.dirname(outfile), { recursive: true, force: true });
   await Promise.all([
+    buildPageAssets(path.join(path.dirname(outfile), 'assets')),
     build({
       entryPoints: [entry],
       outfile,

@@ -76,6 +76,8 @@ export async function startEmulators(stack: Stack, { keepData = false }): Promis
     // The CLI reports success even when Functions failed to load, so ask one.
     readyUrl: stack.functionUrl('dev/ready'),
     broken: /Failed to load function definition/,
-    show: keepData ? /^(>|⚠|Error)(?!.*"severity":"DEBUG")/ : /^Error|"severity":"ERROR"/,
+    show: keepData
+      ? /^(>|⚠|Error)(?!.*("severity":"DEBUG"|requested "node" version))/
+      : /^Error|"severity":"ERROR"/,
   });
 }

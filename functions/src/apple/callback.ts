@@ -1,5 +1,5 @@
 import { APPLE_CALLBACK_PATH, APPLE_RETURN_URL } from '@domain/apple';
-import { Router, urlencoded } from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 
 const field = z.string();
@@ -16,7 +16,7 @@ const appleAnswer = z
  * nothing: the token signs in only with the nonce that never left the app.
  */
 export function appleCallback(): Router {
-  return Router().post(APPLE_CALLBACK_PATH, urlencoded({ limit: '16kb' }), (request, response) => {
+  return Router().post(APPLE_CALLBACK_PATH, (request, response) => {
     const answer = new URLSearchParams(appleAnswer.parse(request.body));
     response.redirect(303, `${APPLE_RETURN_URL}?${answer.toString()}`);
   });

@@ -18,7 +18,7 @@ export interface Settings {
   linkSecret: string;
   smtpUrl: string;
   mailFrom: string;
-  sms: { url: string; token: string } | null;
+  sms: { url: string; token: string; from: string } | null;
   apple: AppleSettings;
 }
 
@@ -50,14 +50,17 @@ const schema = z
     MAIL_FROM: setting.pipe(z.email('must be a bare email address')),
     SMS_GATEWAY_URL: httpsAddress.optional(),
     SMS_GATEWAY_TOKEN: setting.default(''),
+    SMS_FROM: setting.default(''),
     APPLE_SERVICES_ID: setting,
     APPLE_TEAM_ID: appleId,
     APPLE_KEY_ID: appleId,
     APPLE_PRIVATE_KEY: setting.refine(isSigningKey, 'must be the contents of the .p8 file'),
   })
-  .refine((env) => !env.SMS_GATEWAY_URL || env.SMS_GATEWAY_TOKEN, {
-    path: ['SMS_GATEWAY_TOKEN'],
-    error: 'is missing',
+  .superRefine((env, context) => {
+    for (const name of ['SMS_GATEWAY_TOKEN', 'SMS_FROM'] as const) {
+      if (!env.SMS_GATEWAY_URL || env[name]) continue;
+      context.addIssue({ code: 'custom', path: [name], message: 'is missing' });
+    }
   });
 
 /** Throws an error that names every setting that is missing or wrong. */
@@ -68,7 +71,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
     linkSecret: env.LINK_SECRET,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
-    sms: env.SMS_GATEWAY_URL ? { url: env.SMS_GATEWAY_URL, token: env.SMS_GATEWAY_TOKEN } : null,
+    sms: env.SMS_GATEWAY_URL
+      ? { url: env.SMS_GATEWAY_URL, token: env.SMS_GATEWAY_TOKEN, from: env.SMS_FROM }
+      : null,
     apple: {
       origin: APPLE_ORIGIN,
       clientId: env.APPLE_SERVICES_ID,
