@@ -10,6 +10,7 @@ import { sweep } from '../../functions/src/sweep';
 import { createFolderStore } from '../media/folderStore';
 import { createBareMail } from '../messaging/bareMail';
 import { createFakeNotifier } from '../messaging/serverNotifier';
+import { ensureSampleAccount } from '../sample/sampleAccount';
 import { currentStack } from '../stack/stack';
 import { inboxSmtpUrl, localSettings, mediaOptions } from './localSettings';
 
@@ -32,6 +33,10 @@ const deps = (): Deps => (made ??= createDeps(initializeApp(), { settings, store
 const devRoutes = express()
   .use(notifier.routes)
   .get('/ready', (_request, response) => response.end())
+  .post('/sample', async (_request, response) => {
+    await ensureSampleAccount(deps());
+    response.end();
+  })
   .post('/sweep', async (_request, response) => {
     await sweep(deps(), Date.now());
     response.end();

@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { PROJECT_ID } from '../../dev/addresses';
 import { mediaOptions } from '../../dev/functions/localSettings';
 import { createFolderStore } from '../../dev/media/folderStore';
+import { seedSample } from '../../dev/sample/seedSample';
 import { createLog } from '../../functions/src/lib/log';
 import { stack } from './environment';
 import { recordsIn, uniqueId } from './records';
@@ -25,6 +26,8 @@ export function connectAdmin() {
     ...deps,
     ...recordsIn(deps, deps.store),
     pagesUrl: stack.functionUrl('pages'),
+    /** Gives an owner a copy of the sample archive, and returns its people and groups. */
+    sample: (ownerId: string) => seedSample(deps, ownerId),
     /** Sweeps now, in place of waiting for the stack's timer. */
     sweep: () => fetch(stack.functionUrl('dev/sweep'), { method: 'POST' }),
     close: () => deps.db.terminate().then(() => deleteApp(app)),
