@@ -1,5 +1,6 @@
 import { writeBirthday, type Birthday } from '../birthday';
 import { limits } from '../limits';
+import { stopAddresses as addressesOf } from '../records/delivery';
 import type { PersonContent } from '../records/person';
 import { cleanLine, shorten } from '../text';
 import { plausibleBirthday } from './birthdayText';
@@ -66,10 +67,6 @@ export function readEntry(entry: AddressBookEntry, country: Country, now = Date.
 }
 
 type Addressed = Pick<PersonContent, 'email' | 'phone'>;
-
-function addressesOf({ email, phone }: Addressed): string[] {
-  return [email?.toLowerCase(), phone].flatMap((address) => address ?? []);
-}
 
 export function byAddress<P extends Addressed>(people: readonly P[]): Map<string, P> {
   return new Map(

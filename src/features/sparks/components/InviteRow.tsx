@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { InviteState } from '@domain/records/spark';
+import { stopAddresses } from '@domain/records/delivery';
 import { firstName } from '@domain/text';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
@@ -14,7 +14,16 @@ import { useServices } from '@/services/services';
 import type { InviteView } from '../hooks/useRequests';
 import { inviteLine } from '../words';
 
-const NEXT_STEPS: Partial<Record<InviteState, string>> = { sent: 'Remind', expired: 'Ask again' };
+function nextStepOf(
+  { person, state, address }: InviteView,
+  failing: boolean,
+): 'Remind' | 'Ask again' | 'Fix' | null {
+  if (!person || state === 'answered') return null;
+  const corrected = address !== null && !stopAddresses(person).includes(address.toLowerCase());
+  if (corrected || state === 'expired') return 'Ask again';
+  if (failing) return 'Fix';
+  return state === 'sent' ? 'Remind' : null;
+}
 
 export function InviteRow({ invite, open }: { invite: InviteView; open: boolean }): ReactElement {
   const navigation = useAppNavigation();
@@ -23,14 +32,14 @@ export function InviteRow({ invite, open }: { invite: InviteView; open: boolean 
   const [fixing, setFixing] = useState(false);
   const { id: inviteId, personId, person, name, state, failure } = invite;
   const failing = failure !== null && state !== 'answered' && state !== 'expired';
-  const nextStep = open && person && (failing ? 'Fix' : NEXT_STEPS[state]);
+  const nextStep = open && nextStepOf(invite, failing);
 
   const { run, busy } = useAction(async () => {
     // An address that was just corrected has to reach the server before the message leaves.
     await outbox.syncDirectory();
     await backend.call('resendInvite', { inviteId });
     showToast(
-      `${state === 'sent' ? 'A reminder' : 'Your request'} is on its way to ${firstName(name)}`,
+      `${nextStep === 'Remind' ? 'A reminder' : 'Your request'} is on its way to ${firstName(name)}`,
     );
   });
   const resend = (): void => void run();
@@ -51,7 +60,7 @@ export function InviteRow({ invite, open }: { invite: InviteView; open: boolean 
               variant="outline"
               size="small"
               busy={busy}
-              onPress={failing ? () => setFixing(true) : resend}
+              onPress={nextStep === 'Fix' ? () => setFixing(true) : resend}
             />
           )
         }
