@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import path from 'node:path';
 import express, { type Express, type Request, type Response } from 'express';
 import type { UrlGrant } from '../../functions/src/media/objectStore';
@@ -27,12 +28,20 @@ export function createMediaServer(options: MediaServerOptions): Express {
   const folder = folderAt(options.folder);
 
   function serve(grant: Grant<'GET'>, response: Response): void {
-    const headers = { 'Content-Type': grant.contentType, 'Content-Disposition': grant.disposition };
+    const file = folder.object(grant.key);
+    const found = statSync(file, { throwIfNoEntry: false });
+    if (!found) return void response.status(404).end();
+    const headers = {
+      'Content-Type': grant.contentType,
+      'Content-Disposition': grant.disposition,
+      // Express would make a weak tag, on which browsers do not resume a download.
+      ETag: `"${found.size}-${found.mtimeMs}"`,
+    };
     response.sendFile(
-      folder.object(grant.key),
+      file,
       { headers, cacheControl: false, dotfiles: 'allow' },
       (error?: Error & { status?: number }) => {
-        if (error && !response.headersSent) response.status(error.status ?? 404).end();
+        if (error && !response.headersSent) response.status(error.status ?? 500).end();
       },
     );
   }

@@ -2,7 +2,7 @@ import type { PartStore, UploadFile, UploadState, UploadTarget } from './mediaSt
 import { createPacer } from './pacing';
 import { planParts, type Part } from './parts';
 import { retry } from './retry';
-import { createLane, onAbort } from './waiting';
+import { createLane, onAbort, unlessAborted } from './waiting';
 
 export interface Upload<Target extends UploadTarget> {
   store: PartStore<Target>;
@@ -85,10 +85,13 @@ export async function uploadFile<Target extends UploadTarget>(
   const run = new AbortController();
   const forget = onAbort(upload.signal, () => run.abort());
   try {
-    const state = await retry(run.signal, () => store.startUpload(file));
-    if (state.completed) return upload.onProgress?.(file.sizeBytes);
-    await sendMissingParts(upload, state, run.signal);
-    await retry(run.signal, () => store.complete(file.id));
+    await unlessAborted(run.signal, async () => {
+      const state = await retry(run.signal, () => store.startUpload(file));
+      if (run.signal.aborted) return;
+      if (state.completed) return upload.onProgress?.(file.sizeBytes);
+      await sendMissingParts(upload, state, run.signal);
+      await retry(run.signal, () => store.complete(file.id));
+    });
   } finally {
     forget();
     run.abort();

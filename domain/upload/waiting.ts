@@ -31,18 +31,17 @@ export function createLane(width: number): Lane {
   const waiting: (() => void)[] = [];
   let free = width;
 
-  return (signal, work) =>
-    unlessAborted(signal, async () => {
-      if (free > 0) free -= 1;
-      else await new Promise<void>((resolve) => waiting.push(resolve));
-      let left = false;
-      const leave = (): void => {
-        if (left) return;
-        left = true;
-        const next = waiting.shift();
-        if (next) next();
-        else free += 1;
-      };
-      return unlessAborted(signal, () => work(leave)).finally(leave);
-    });
+  return async (signal, work) => {
+    if (free > 0) free -= 1;
+    else await new Promise<void>((resolve) => waiting.push(resolve));
+    let left = false;
+    const leave = (): void => {
+      if (left) return;
+      left = true;
+      const next = waiting.shift();
+      if (next) next();
+      else free += 1;
+    };
+    return unlessAborted(signal, () => work(leave)).finally(leave);
+  };
 }

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { Memory } from '@domain/records/memory';
+import contentDisposition from 'content-disposition';
 import sanitize from 'sanitize-filename';
 
 /** The only types that are ever shown in a browser. None of them can run a script. */
@@ -57,7 +58,7 @@ export function safeName(title: string): string {
     .replace(/[/\\|]|(?<=\d):(?=\d)/g, '-')
     .replace(/\s/g, ' ')
     // A direction mark could make "gpj.exe" read as "exe.jpg".
-    .replace(/[\p{Bidi_Control}\p{Surrogate}]/gu, '');
+    .replace(/[\p{Bidi_Control}\p{Control}\p{Surrogate}]/gu, '');
   let short = '';
   for (const { segment } of graphemes.segment(sanitize(`_${plain}_`).slice(1, -1))) {
     if (Buffer.byteLength(short + segment) > NAME_BYTES) break;
@@ -73,4 +74,14 @@ export function fileNameOf(memory: NamedFile & Pick<Memory, 'title'>): string {
   // With no extension of its own, the end of a title could pass for one.
   const extension = extensionOf(memory) || (name.includes('.') ? '.bin' : '');
   return name.toLowerCase().endsWith(extension) ? name : name + extension;
+}
+
+/** The Content-Disposition header for a file name. */
+export function dispositionFor(name: string, type: 'inline' | 'attachment' = 'attachment'): string {
+  // Stores take only ASCII in a header. The real name follows this one, percent-encoded.
+  const fallback = name
+    .normalize('NFD')
+    .replace(/\p{Mark}/gu, '')
+    .replace(/[^ -~]/gu, '_');
+  return contentDisposition(name, { type, fallback });
 }

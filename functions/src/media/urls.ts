@@ -1,9 +1,14 @@
 import { limits } from '@domain/limits';
 import type { Memory } from '@domain/records/memory';
-import contentDisposition from 'content-disposition';
 import type { Handler } from '../lib/area';
 import type { Deps } from '../lib/deps';
-import { fileNameOf, shownExtension, shownTypeOfKey, type NamedFile } from './fileNames';
+import {
+  dispositionFor,
+  fileNameOf,
+  shownExtension,
+  shownTypeOfKey,
+  type NamedFile,
+} from './fileNames';
 import { isKeyOf, screenKeyOf } from './keys';
 
 type Signer = Pick<Deps, 'store' | 'clock'>;
@@ -22,30 +27,25 @@ async function sign(
   return store.signUrl({ method: 'GET', key, expiresAt, contentType, disposition });
 }
 
-function named(memory: StoredFile, type: 'inline' | 'attachment'): string {
-  const name = fileNameOf(memory);
-  // Stores take only ASCII in a header. The real name follows this one, percent-encoded.
-  const fallback = name
-    .normalize('NFD')
-    .replace(/\p{Mark}/gu, '')
-    .replace(/[^ -~]/gu, '_');
-  return contentDisposition(name, { type, fallback });
-}
-
 function shownTypeOf({ kind, mimeType }: StoredFile): string | null {
   return kind !== 'upload' && shownExtension(mimeType) ? mimeType : null;
 }
 
 /** Saves the full file under a name made from the title. Like all here, null where there is none. */
 export function downloadUrl(deps: Signer, memory: StoredFile): Promise<string | null> {
-  return sign(deps, memory.mediaKey, shownTypeOf(memory) ?? OPAQUE, named(memory, 'attachment'));
+  return sign(
+    deps,
+    memory.mediaKey,
+    shownTypeOf(memory) ?? OPAQUE,
+    dispositionFor(fileNameOf(memory)),
+  );
 }
 
 /** Plays or shows a photo, video or sound. Any other file is a download. */
 export function inlineUrl(deps: Signer, memory: StoredFile): Promise<string | null> {
   const type = shownTypeOf(memory);
   return type
-    ? sign(deps, memory.mediaKey, type, named(memory, 'inline'))
+    ? sign(deps, memory.mediaKey, type, dispositionFor(fileNameOf(memory), 'inline'))
     : downloadUrl(deps, memory);
 }
 

@@ -1,7 +1,6 @@
 import { Readable } from 'node:stream';
 import { MB } from '@domain/limits';
-import { fileTypeFromBuffer } from 'file-type';
-import { parseStream } from 'music-metadata';
+import { fileTypeFromBuffer, type FileTypeResult } from 'file-type';
 import { shownExtension } from '../fileNames';
 import { prepareMp4 } from './mp4/prepareMp4';
 import { preparePhoto } from './photo/preparePhoto';
@@ -22,6 +21,7 @@ const WRAPPERS = ['zip', 'xml', 'cfb', 'sqlite', 'gz', 'asf', 'tif'];
 
 /** Formats that phones put no place in, and that play and seek as they are. */
 async function asSound(source: Source, file: Prepared): Promise<Prepared> {
+  const { parseStream } = await import('music-metadata');
   const stream = Readable.from(source.stream({ start: 0, end: source.size }), {
     objectMode: false,
   });
@@ -49,10 +49,15 @@ async function byType(source: Source, mimeType: string): Promise<Prepared> {
   return shownExtension(mimeType) ? asSound(source, file) : file;
 }
 
+async function detect(source: Source): Promise<FileTypeResult | undefined> {
+  const detected = await fileTypeFromBuffer(await source.read(0, MB)).catch(() => undefined);
+  // The mark that begins UTF-16 text is also a heading of this long-gone sound format.
+  return detected?.ext === 'mp1' ? undefined : detected;
+}
+
 /** Says from its bytes alone what a file is. Rejects with a Refusal where the file is at fault. */
 export async function inspect(source: Source): Promise<Inspected> {
-  const head = await source.read(0, MB);
-  const detected = await fileTypeFromBuffer(head).catch(() => undefined);
+  const detected = await detect(source);
   const [mimeType = 'application/octet-stream'] = detected?.mime.split(';') ?? [];
   try {
     const prepared = await byType(source, mimeType);

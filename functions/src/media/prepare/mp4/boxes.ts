@@ -11,6 +11,8 @@ export interface Box {
 export interface FileBox extends Span {
   type: string;
   headerBytes: number;
+  /** The file ends before the box does. */
+  cutOff: boolean;
 }
 
 /** A day's recording in one-second fragments has fewer. */
@@ -22,7 +24,13 @@ function headerOf(head: Buffer, start: number, limit: number): FileBox {
   const headerBytes = long ? 16 : 8;
   const size = long ? Number(head.readBigUInt64BE(8)) : head.readUInt32BE(0);
   const end = size < headerBytes ? limit : Math.min(limit, start + size);
-  return { type: head.toString('latin1', 4, 8), start, end, headerBytes };
+  return {
+    type: head.toString('latin1', 4, 8),
+    start,
+    end,
+    headerBytes,
+    cutOff: start + size > limit,
+  };
 }
 
 export async function fileBoxes(source: Source): Promise<FileBox[]> {
@@ -36,7 +44,7 @@ export async function fileBoxes(source: Source): Promise<FileBox[]> {
 }
 
 export async function load(source: Source, box: FileBox, maxBytes: number): Promise<Box> {
-  if (box.end - box.start > maxBytes) throw unusable('damaged');
+  if (box.cutOff || box.end - box.start > maxBytes) throw unusable('damaged');
   const bytes = Buffer.from(await source.read(box.start, box.end - box.start));
   if (box.headerBytes === 8) bytes.writeUInt32BE(bytes.length);
   return { type: box.type, bytes, body: bytes.subarray(box.headerBytes) };

@@ -57,7 +57,9 @@ export async function prepareMp4(source: Source, detectedType: string): Promise<
     if (await mayHoldPlace(source, track, spans)) {
       placeSpans = placeSpans.concat(spans());
       blank(track.box);
-    } else if (fragments.has(track.id) || chunkStarts(track).length) tracks.push(track);
+    } else if (fragments.has(track.id) || chunkStarts(track).some((at) => at < source.size)) {
+      tracks.push(track);
+    }
   }
   blankNotes(movie);
 

@@ -1,5 +1,5 @@
 // For pictures that cannot be encoded anew without loss, such as a camera's raw file. Whatever
-// the format, the place is in a TIFF directory or in XMP, so those are found and wiped where they lie.
+// the format, the place is in a TIFF directory, XMP or IPTC, so those are wiped where they lie.
 
 const GPS_DIRECTORY = 0x8825;
 /** IPTC and Photoshop's resources, which name a town. */
@@ -92,9 +92,17 @@ function blankXmp(file: Buffer): void {
   }
 }
 
+/** IPTC as Photoshop wraps it, in its own files and in JPEG previews. */
+function blankIptc(file: Buffer): void {
+  for (const start of positionsOf(file, '8BIM\x04\x04\0\0')) {
+    file.subarray(start + 12, start + 12 + file.readUInt32BE(start + 8)).fill(0);
+  }
+}
+
 export function withoutPlace(original: Buffer): Buffer {
   const file = Buffer.from(original);
   blankDirectories(file);
   blankXmp(file);
+  blankIptc(file);
   return file;
 }
