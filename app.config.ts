@@ -50,6 +50,9 @@ export default {
     buildNumber: BUILD_NUMBER,
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: COLLECTED.map((type) => ({
@@ -79,6 +82,8 @@ export default {
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+      'READ_MEDIA_VIDEO',
       'WRITE_CONTACTS',
       'SYSTEM_ALERT_WINDOW',
     ].map(android),
@@ -101,6 +106,7 @@ export default {
     ['expo-contacts', { contactsPermission }],
     // Recordings wait in the document folder, which the Files app must not show.
     ['expo-file-system', { enableFileSharing: false, supportsOpeningDocumentsInPlace: false }],
+    '@react-native-community/datetimepicker',
     'expo-localization',
     'expo-video',
     'expo-web-browser',

@@ -13,7 +13,6 @@ export function localSettings({ pagesUrl, smtpUrl, smsUrl }: LocalUrls): Setting
   return {
     pagesUrl,
     smtpUrl,
-    linkSecret: LOCAL_SECRET,
     mailFrom: 'memories@tillthen.test',
     sms: { url: smsUrl, token: LOCAL_SECRET, from: 'Tillthen' },
     apple: {

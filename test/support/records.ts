@@ -25,9 +25,9 @@ export const uniqueEmail = (name = 'ada') => `${name}.${uniqueId()}@example.com`
 export function recordsIn(deps: Pick<Deps, 'db' | 'auth' | 'log' | 'clock'>, store: ObjectStore) {
   async function add<C extends CollectionName>(name: C, fields: Given<C>) {
     const defaults = { id: uniqueId(), createdAt: deps.clock() };
-    const record = collections[name].parse({ ...defaults, ...fields });
-    await refOf(deps, name, record.id).set(stored(name, record as Fields<C>));
-    return record as RecordOf<C>;
+    const record = collections[name].parse({ ...defaults, ...fields }) as RecordOf<C>;
+    await refOf(deps, name, record.id).set(stored(name, record));
+    return record;
   }
 
   return {

@@ -15,7 +15,6 @@ export interface AppleSettings {
 export interface Settings {
   /** Where the `pages` Function is served, with no slash at the end. */
   pagesUrl: string;
-  linkSecret: string;
   smtpUrl: string;
   mailFrom: string;
   sms: { url: string; token: string; from: string } | null;
@@ -23,12 +22,7 @@ export interface Settings {
 }
 
 /** These come from Secret Manager, and the others from functions/.env. */
-export const SECRET_SETTINGS = [
-  'LINK_SECRET',
-  'SMTP_URL',
-  'SMS_GATEWAY_TOKEN',
-  'APPLE_PRIVATE_KEY',
-];
+export const SECRET_SETTINGS = ['SMTP_URL', 'SMS_GATEWAY_TOKEN', 'APPLE_PRIVATE_KEY'];
 
 function isSigningKey(pem: string): boolean {
   try {
@@ -43,9 +37,9 @@ const appleId = setting.regex(/^[A-Z0-9]{10}$/, 'must be ten capitals and digits
 const schema = z
   .object({
     PAGES_URL: httpsAddress,
-    LINK_SECRET: setting.min(32, 'must be at least 32 characters long'),
-    SMTP_URL: setting.pipe(
-      z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtps:// or smtp:// URL' }),
+    SMTP_URL: setting.refine(
+      (url) => /^smtps?:\/\/./.test(url) && URL.canParse(url),
+      'must be an smtps:// or smtp:// URL',
     ),
     MAIL_FROM: setting.pipe(z.email('must be a bare email address')),
     SMS_GATEWAY_URL: httpsAddress.optional(),
@@ -68,7 +62,6 @@ export function readSettings(environment: Record<string, string | undefined>): S
   const env = checkSettings(schema, environment);
   return {
     pagesUrl: env.PAGES_URL.replace(/\/$/, ''),
-    linkSecret: env.LINK_SECRET,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     sms: env.SMS_GATEWAY_URL
