@@ -12,7 +12,7 @@ interface Problem {
 const problems = {
   cancelled: { title: 'Sign-in was cancelled', message: 'You can sign in whenever you are ready.' },
   offline: { title: 'We couldn’t sign you in', message: 'Signing in needs a connection.' },
-  failed: { title: 'We couldn’t sign you in', message: 'Something went wrong. Nothing was lost.' },
+  failed: { title: 'We couldn’t sign you in', message: 'Nothing was lost.' },
 } satisfies Record<string, Problem>;
 
 interface SignIn {

@@ -21,7 +21,7 @@ export function NameScreen(): ReactElement {
         <Button label="Sign out" variant="quiet" onPress={() => void signOut()} />
       </View>
       <Text variant="hero" heading={1}>
-        What do they{' '}
+        What do they{'\n'}
         <Text variant="hero" style={styles.accent}>
           call you?
         </Text>

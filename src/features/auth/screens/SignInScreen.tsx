@@ -26,6 +26,7 @@ export function SignInScreen(): ReactElement {
           </View>
           <LinearGradient
             colors={[fixed.clear, fixed.shade]}
+            locations={[0, 0.5]}
             style={[styles.words, { paddingBottom: insets.bottom + spacing.xl }]}
           >
             <Text variant="display" heading={1} maxFontSizeMultiplier={1.3}>
@@ -34,11 +35,12 @@ export function SignInScreen(): ReactElement {
                 It keeps till then.
               </Text>
             </Text>
-            <Text variant="large" style={styles.purpose}>
-              Record a memory and choose who gets it, and when. No feed, no ads, no one else.
-            </Text>
-            {problem && (
+            {problem ? (
               <Notice {...problem} tone="danger" action={{ label: 'Try again', onPress: start }} />
+            ) : (
+              <Text variant="large" style={styles.purpose}>
+                Record a memory and choose who gets it, and when. No feed, no ads, no one else.
+              </Text>
             )}
             <Button label="Sign in with Apple" icon="logo-apple" busy={busy} onPress={start} />
           </LinearGradient>
@@ -52,7 +54,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: fixed.black },
   content: { flexGrow: 1, justifyContent: 'space-between' },
   top: { padding: spacing.xl },
-  words: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xxl },
+  words: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: 2 * spacing.xxl },
   accent: { fontFamily: fonts.serifItalic, fontSize: 46, letterSpacing: -0.5 },
   purpose: { marginBottom: spacing.lg, color: fixed.softWhite },
 });
