@@ -14,6 +14,7 @@ module.exports = defineConfig(
     plugins: { tillthen: { rules: { 'import-directions': importDirections } } },
     rules: {
       'tillthen/import-directions': 'error',
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['/assets/'] }],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },

@@ -13,7 +13,7 @@ const MAY_IMPORT = {
   'src/features': SHARED,
   'src/data': SHARED,
   'src/components': BASE,
-  'src/device': BASE,
+  'src/device': ['src/components', ...BASE],
   'src/services': BASE,
   'src/lib': BASE,
   // The web pages share the app's design values.
