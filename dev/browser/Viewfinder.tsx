@@ -11,7 +11,8 @@ export function Viewfinder({ ref, mode, facing, onStatus }: ViewfinderProps): Re
     let current = true;
     onStatus('starting');
     const opening = navigator.mediaDevices.getUserMedia({
-      video: { facingMode: facing, width: 1280, height: 720 },
+      // Upright, as on a phone: the browser crops a webcam's wide picture.
+      video: { facingMode: facing, width: mode === 'video' ? 416 : 540, height: 720 },
       audio: mode === 'video',
     });
     opening.then(

@@ -84,7 +84,10 @@ export const mediaTools: MediaTools = {
   },
 
   async sealTake(path) {
+    const over = await navigator.locks.request(path, { ifAvailable: true }, Boolean);
+    if (!over) throw new Error('Another tab is still recording it');
     const chunks = await readBlobsIn(path);
+    if (chunks.length === 0) return null;
     const type = chunks[0]?.type.split(';')[0] ?? '';
     const take = new Blob(chunks, { type });
     return inspect(take, async (video) => ({

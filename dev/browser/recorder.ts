@@ -50,14 +50,15 @@ export function recordStream(
   recorder.onerror = () => end('failed');
   for (const track of stream.getTracks()) track.onended = () => end('interrupted');
 
-  const ended = new Promise((resolve) => (recorder.onstop = resolve))
+  const written = new Promise((resolve) => (recorder.onstop = resolve))
     .then(() => Promise.all(writes))
     .then(() => ending ?? 'interrupted');
   recorder.start(CHUNK_MS);
 
   return {
     path,
-    ended,
+    // The lock tells another tab that this take has not been abandoned.
+    ended: navigator.locks.request(path, () => written),
     progress: () => ({ seconds: elapsedMs() / 1000, bytes, level: level() }),
     stop: () => end('stopped'),
     setPaused(paused) {

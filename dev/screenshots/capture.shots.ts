@@ -1,4 +1,5 @@
-import { button, chooseFile, openCapture, startTake } from '../../test/support/capture';
+import { chooseFile, openCapture, startTake } from '../../test/support/capture';
+import { button } from '../../test/support/compose';
 import { phoneSettings } from '../browser/settings';
 import { scene } from './scene';
 

@@ -102,12 +102,13 @@ describe('a take that was cut off', () => {
     expect(await mediaTools.sealTake('voice.aac')).toMatchObject({ uri, extension: 'aac' });
   });
 
-  test('video in fragments is kept, and video without an index is not', async () => {
+  test('video is kept, in fragments or even without an index', async () => {
     expect(await seal('fragments.mov', -400)).toMatchObject({
       extension: 'mov',
       durationSec: null,
     });
-    expect(await seal('whole.mp4', 2000)).toBeNull();
+    const { uri } = put(Paths.document, 'cut.mp4', new Uint8Array(2_000_000));
+    expect(await mediaTools.sealTake('cut.mp4')).toMatchObject({ uri });
   });
 
   test.each([0, 28])('%i bytes are nothing', async (bytes) => {

@@ -1,3 +1,4 @@
+import { MB } from '@domain/limits';
 import { FileMode } from 'expo-file-system';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import type { MediaTools, SealedTake } from '@/services/mediaTools';
@@ -7,6 +8,8 @@ import { wrapAac } from './mp4/wrapAac';
 
 /** Late enough for the exposure to have settled. */
 const POSTER_MS = 500;
+/** Video without its index does not play, but it can be repaired, so it is never thrown away. */
+const WORTH_KEEPING_BYTES = MB;
 
 async function sealVoice(path: string): Promise<SealedTake | null> {
   const wrapped = fileAt(`${path}.m4a`);
@@ -51,7 +54,8 @@ export const mediaTools: MediaTools = {
     if (!take.exists) return null;
     if (take.extension === '.aac') return sealVoice(path);
     const movie = await movieAt(path);
-    if (!movie?.video && !movie?.audioCodec) return null;
-    return { uri: take.uri, extension: take.extension.slice(1), durationSec: movie.durationSec };
+    if (!movie?.video && !movie?.audioCodec && take.size < WORTH_KEEPING_BYTES) return null;
+    const durationSec = movie?.durationSec ?? null;
+    return { uri: take.uri, extension: take.extension.slice(1), durationSec };
   },
 };

@@ -21,7 +21,7 @@ export interface MediaTools {
   ): Promise<{ durationSec: number | null; waveform: number[] }>;
   /**
    * Makes a file for `Files.adopt` of what a recorder wrote at `path`, whether it stopped in good
-   * order or the app was killed. Null where nothing in it plays.
+   * order or the app was killed. Null where it holds nothing.
    */
   sealTake(path: string): Promise<SealedTake | null>;
 }

@@ -1,9 +1,9 @@
 import { expect, type FileChooser, type Page } from '@playwright/test';
 
+import { button } from './compose';
+
 type Mode = 'Video' | 'Voice' | 'Photo' | 'Write' | 'Upload';
 type Upload = Parameters<FileChooser['setFiles']>[0];
-
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 const captureTitle = (page: Page) => page.getByRole('heading', { name: 'Make a memory' });
 

@@ -54,11 +54,9 @@ export function VideoPlayer({
             style={styles.fill}
           />
         ) : (
-          <>
-            <View style={styles.fill}>{poster}</View>
-            <View style={styles.fill}>{overlay}</View>
-          </>
+          <View style={styles.fill}>{poster}</View>
         )}
+        <View style={[styles.fill, styles.overlay, begun && styles.unseen]}>{overlay}</View>
         <View style={[styles.fill, styles.middle]}>
           {failed && <PlaybackFailure onRetry={playback.toggle} />}
           {!failed && noPicture && (
@@ -89,6 +87,9 @@ export function VideoPlayer({
 const styles = StyleSheet.create({
   player: { overflow: 'hidden', backgroundColor: fixed.black },
   fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  overlay: { pointerEvents: 'none' },
+  // A screen reader still needs the title.
+  unseen: { opacity: 0 },
   middle: {
     justifyContent: 'center',
     gap: spacing.md,

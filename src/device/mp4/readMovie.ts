@@ -2,7 +2,7 @@ import { MB } from '@domain/limits';
 
 /** Ten hours of video have an index of about this size. */
 const MAX_INDEX_BYTES = 32 * MB;
-const MAX_BOXES_BEFORE_INDEX = 64;
+const MAX_BOXES_BEFORE_INDEX = 2000;
 
 export type ReadPart = (offset: number, length: number) => Promise<Uint8Array>;
 

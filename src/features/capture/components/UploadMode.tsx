@@ -36,8 +36,8 @@ export function UploadMode({ capture, onDone }: UploadModeProps): ReactElement {
       <EmptyState
         icon="albums-outline"
         title="Something you"
-        accent="already have"
-        message={`An old photo, a voicemail, a recipe in someone’s handwriting. Any file up to ${formatBytes(limits.fileBytes)}.`}
+        accent="kept"
+        message={`Any file up to ${formatBytes(limits.fileBytes)}: an old photo, a voicemail, a handwritten recipe.`}
         action={{ label: 'Photo library', icon: 'images-outline', ...from('fromLibrary') }}
         secondaryAction={{ label: 'Choose a file', icon: 'document-outline', ...from('anyFile') }}
       />

@@ -1,6 +1,6 @@
-import { limits } from '@domain/limits';
 import type { Audience } from '@domain/recipients';
-import { cleanText, plural } from '@domain/text';
+import { letterField } from '@domain/records/memory';
+import { cleanText } from '@domain/text';
 import { useRef, useState } from 'react';
 import { useOutbox } from '@/data/session/session';
 
@@ -21,13 +21,9 @@ export function useLetter(audience?: Audience): Letter {
 
   function change(typed: string): void {
     const words = cleanText(typed);
-    const over = words.length - limits.text;
+    const refusal = letterField.safeParse(typed).error?.issues[0]?.message;
     setText(typed);
-    setError(
-      over > 0
-        ? `This is ${plural(over, 'character')} too long for one letter. Nothing has been cut.`
-        : null,
-    );
+    setError(refusal ? `${refusal}. Nothing has been cut.` : null);
     if (!memoryId.current) {
       if (words) memoryId.current = outbox.addLetter(words, audience);
     } else if (words) {

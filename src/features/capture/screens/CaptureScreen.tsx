@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ConfirmHost } from '@/components/ConfirmHost';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/lib/routes';
@@ -23,6 +24,8 @@ export function CaptureScreen(props: ScreenProps<'Capture'>): ReactElement {
       <Text heading={1} style={styles.unseen}>
         Make a memory
       </Text>
+      {/* Its own, so that a question is as dark as the screen. */}
+      <ConfirmHost />
       {busy && <KeepAwake />}
       {review ? (
         <TakeReview
