@@ -6,11 +6,14 @@ import { radii, tints, type Tint } from '@/lib/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const choices = [tints.peach, tints.sky, tints.sage, tints.lilac, tints.rose];
+const choices = [tints.peach, tints.sky, tints.rose, tints.lilac, tints.sage];
 
 function tintOf(name: string): Tint {
-  const sum = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);
-  return choices[sum % choices.length] ?? tints.peach;
+  const hash = Array.from(name).reduce(
+    (sum, letter) => (sum * 17 + letter.charCodeAt(0)) % 65_521,
+    0,
+  );
+  return choices[hash % choices.length] ?? tints.peach;
 }
 
 interface AvatarProps {

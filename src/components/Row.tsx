@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { spoken } from '@/lib/announce';
 import { makeStyles } from '@/lib/theme';
 import { spacing } from '@/lib/tokens';
+import { useCramped } from '@/lib/useCramped';
 import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -50,6 +51,7 @@ export function Row({
   ...control
 }: RowProps): ReactElement {
   const styles = useStyles();
+  const stacked = useCramped();
   const tone = danger ? 'danger' : 'ink';
   const content = (
     <>
@@ -67,8 +69,13 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {value && stacked ? (
+          <Text variant="caption" tone={valueTone}>
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !stacked ? (
         <Text tone={valueTone} style={styles.value}>
           {value}
         </Text>
@@ -103,5 +110,5 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: 11,
   },
   words: { flex: 1 },
-  value: { maxWidth: '40%', textAlign: 'right' },
+  value: { maxWidth: '30%', textAlign: 'right' },
 }));

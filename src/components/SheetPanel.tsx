@@ -80,6 +80,8 @@ export function SheetPanel({
             enableDynamicSizing={!tall}
             enableContentPanningGesture={!tall}
             enableOverDrag={false}
+            // Any other value pads the panel past the screen's edge, where focus could scroll it.
+            overDragResistanceFactor={0}
             enablePanDownToClose
             onClose={visible ? onClose : undefined}
             backgroundComponent={null}

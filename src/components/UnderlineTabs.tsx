@@ -41,7 +41,7 @@ export function UnderlineTabs<T extends string>({
               >
                 <Text variant="strong" tone={tone} style={!chosen && styles.resting}>
                   {tab.label}
-                  {count && <Text variant="caption" tone="quiet">{` ${count}`}</Text>}
+                  {count && <Text variant="caption" tone="quiet">{`  ${count}`}</Text>}
                 </Text>
                 {chosen && <View style={styles.underline} />}
               </Touchable>

@@ -1,9 +1,9 @@
 import type { Audience } from '@domain/recipients';
 import { fold, matcherFor } from '@domain/text';
-import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { SearchField } from '@/components/SearchField';
 import { TickRow } from '@/components/TickRow';
 import { spacing } from '@/lib/tokens';
@@ -26,15 +26,14 @@ export function RecipientList({
   header,
 }: RecipientListProps): ReactElement {
   const [query, setQuery] = useState('');
-  const searched = useDeferredValue(query);
   const texts = useMemo(
     () => options.map(({ name, detail }) => fold(`${name} ${detail ?? ''}`)),
     [options],
   );
   const found = useMemo(() => {
-    const matches = matcherFor(searched);
+    const matches = matcherFor(query);
     return options.filter((_, index) => matches(texts[index] ?? ''));
-  }, [options, texts, searched]);
+  }, [options, texts, query]);
 
   return (
     <>
@@ -44,7 +43,7 @@ export function RecipientList({
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlashList
+      <List
         data={found}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -58,8 +57,6 @@ export function RecipientList({
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyState icon="search-outline" title="Nothing matches" />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
     </>

@@ -1,11 +1,12 @@
 import type { Audience } from '@domain/recipients';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconDisc } from '@/components/IconDisc';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { spacing } from '@/lib/tokens';
+import { useCramped } from '@/lib/useCramped';
 import { useDirectory } from '../people/useDirectory';
 import { useSession } from '../session/session';
 import { CELLS_ACROSS, RecipientCell } from './RecipientCell';
@@ -33,7 +34,7 @@ export function RecipientPicker({
 }: RecipientPickerProps): ReactElement {
   const directory = useDirectory();
   const { memories } = useSession();
-  const size = useWindowDimensions().width < 360 ? 48 : 56;
+  const size = useCramped() ? 48 : 56;
   const [searching, setSearching] = useState(false);
   // Read once, so that the row does not reorder itself under the thumb.
   const [recent] = useState(() => memories.all.get().slice(0, RECENT_MEMORIES));

@@ -1,12 +1,13 @@
 import type { Audience } from '@domain/recipients';
 import type { Memory } from '@domain/records/memory';
 import { REMOVED_PERSON } from '@domain/records/person';
-import { firstName, listNames } from '@domain/text';
+import { firstName, listNames, shorten } from '@domain/text';
 import { isWaiting } from '@domain/timing';
 import { formatDay } from '@/lib/dates';
 import type { Directory } from '../people/directory';
 
 const MOST_NAMES = 2;
+const LONGEST_NAME = 24;
 
 /** "Family", "Ada and Jonas", "Ada and 3 others". Empty where nobody chosen still exists. */
 export function audienceWords(
@@ -15,7 +16,10 @@ export function audienceWords(
 ): string {
   const groups = groupIds.flatMap((id) => groupsById.get(id)?.name ?? []);
   const people = personIds.flatMap((id) => peopleById.get(id)?.name ?? []).map(firstName);
-  return listNames([...groups, ...people], MOST_NAMES);
+  return listNames(
+    [...groups, ...people].map((name) => shorten(name, LONGEST_NAME)),
+    MOST_NAMES,
+  );
 }
 
 /** Whom a memory is for or, for a Spark answer that is for nobody yet, whom it is from. */

@@ -12,13 +12,13 @@ import { recipientOptions } from '@/data/views/recipientOptions';
 import { spacing } from '@/lib/tokens';
 import type { Archive } from '../hooks/useArchive';
 import { rangeWords } from '../model/dayRange';
-import { hasAnyone, NO_FILTERS } from '../model/filters';
+import { hasAnyone, isFiltered, NO_FILTERS } from '../model/filters';
 import { DateChoices } from './DateChoices';
 import { FilterChip } from './FilterChip';
 import { KindChoices } from './KindChoices';
 
 export function FilterChips({ archive }: { archive: Archive }): ReactElement {
-  const { filters, filtered, changeFilters, found, tab, earliest, now } = archive;
+  const { filters, changeFilters, found, tab, earliest, now } = archive;
   const directory = useDirectory();
   const count = found[tab].length;
   const people = hasAnyone(filters.audience)
@@ -62,7 +62,7 @@ export function FilterChips({ archive }: { archive: Archive }): ReactElement {
           onPress={() => changeFilters({ needsOwner: false })}
         />
       )}
-      {filtered && (
+      {isFiltered({ ...filters, query: '' }) && (
         <Chip label="Clear" spokenLabel="Clear filters" onPress={() => changeFilters(NO_FILTERS)} />
       )}
     </View>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { MemoryView } from '@/data/memories/memoryView';
 import { useMemories } from '@/data/memories/useMemories';
 import { useDirectory } from '@/data/people/useDirectory';
@@ -48,13 +48,12 @@ export function useArchive(): Archive {
   const [limit, setLimit] = useState(FIRST_PAGE);
   const order = tab === 'waiting' ? 'timeline' : 'months';
   const layout = useLayouts((layouts) => layouts[order]);
-  const applied = useDeferredValue(filters);
 
   useEffect(() => prepareSearch(memories, directory), [memories, directory]);
 
   const found = useMemo(
-    () => splitByTab(filterMemories(memories, applied, directory)),
-    [memories, applied, directory],
+    () => splitByTab(filterMemories(memories, filters, directory)),
+    [memories, filters, directory],
   );
   const needing = useMemo(
     () => filterMemories(memories, { ...NO_FILTERS, needsOwner: true }, directory),
@@ -70,7 +69,7 @@ export function useArchive(): Archive {
   return {
     empty: memories.length === 0,
     filters,
-    filtered: isFiltered(applied),
+    filtered: isFiltered(filters),
     changeFilters(change) {
       setFilters((current) => ({ ...current, ...change }));
       setLimit(FIRST_PAGE);

@@ -1,8 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Fab, FAB_CLEARANCE } from '@/components/Fab';
+import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { useAppNavigation } from '@/lib/routes';
 import { sizes } from '@/lib/tokens';
@@ -31,7 +32,7 @@ export function ArchiveScreen(): ReactElement {
         <EmptyArchive onCapture={capture} />
       ) : (
         <Screen scroll={false} padded={false} edges={['top']}>
-          <FlashList
+          <List
             ref={list}
             data={archive.lines}
             keyExtractor={({ key }) => key}
@@ -48,14 +49,11 @@ export function ArchiveScreen(): ReactElement {
             ListEmptyComponent={<NothingShown archive={archive} onCapture={capture} />}
             onEndReached={archive.showMore}
             onEndReachedThreshold={3}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
             contentContainerStyle={styles.content}
           />
         </Screen>
       )}
-      <Fab label="New memory" onPress={capture} />
+      {(archive.empty || archive.lines.length > 0) && <Fab label="New memory" onPress={capture} />}
     </View>
   );
 }
