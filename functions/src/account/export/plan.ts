@@ -2,6 +2,7 @@ import type { CollectionName } from '@domain/collections';
 import { GB, MB } from '@domain/limits';
 import { userSchema } from '@domain/records/user';
 import { extname } from 'node:path';
+import { emailOf } from '../../delivery/owners';
 import type { Deps } from '../../lib/deps';
 import { batchByWeight } from './batches';
 import { calendarIn, createNamer, type Calendar } from './naming';
@@ -53,7 +54,7 @@ function periodOf(memories: ShownMemory[], calendar: Calendar): string | null {
 
 /** Names every file of an account, and deals them into zips that one run each can make. */
 export async function planExport(deps: Deps, uid: string, madeAt: number): Promise<Part[]> {
-  const snapshot = await takeSnapshot(deps, uid);
+  const [snapshot, email] = await Promise.all([takeSnapshot(deps, uid), emailOf(deps, uid)]);
   const [user = userSchema.parse({ id: uid })] = snapshot.all('users');
   const { displayName, timeZone, photoKey } = user;
   const calendar = calendarIn(timeZone);
@@ -77,12 +78,16 @@ export async function planExport(deps: Deps, uid: string, madeAt: number): Promi
   const photoFile = photo?.path ?? null;
 
   const paths = new Map(memories.map(({ shown }) => [shown.memory.id, shown.paths]));
-  const pathsOf = (collection: CollectionName, id: string): object | undefined =>
-    collection === 'users' ? { photoFile } : collection === 'memories' ? paths.get(id) : undefined;
+  const extrasOf = (collection: CollectionName, id: string): object | undefined =>
+    collection === 'users'
+      ? { email, photoFile }
+      : collection === 'memories'
+        ? paths.get(id)
+        : undefined;
   const records = [...snapshot.exported].flatMap(([collection, all]) =>
     recordFiles(
       collection,
-      all.map((record) => ({ ...record, ...pathsOf(collection, record.id) })),
+      all.map((record) => ({ ...record, ...extrasOf(collection, record.id) })),
       madeAt,
     ),
   );

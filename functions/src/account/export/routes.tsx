@@ -1,13 +1,13 @@
 import { limits } from '@domain/limits';
 import { linkPaths } from '@domain/links';
 import { currentExport, type ExportJob } from '@domain/records/exportJob';
-import contentDisposition from 'content-disposition';
 import { Router } from 'express';
 import { buffer } from 'node:stream/consumers';
 import type { Deps } from '../../lib/deps';
 import { liveAccount } from '../../lib/liveAccount';
 import { find, read } from '../../lib/records';
 import { looksLikeToken } from '../../lib/tokens';
+import { dispositionFor } from '../../media/fileNames';
 import { pathTo } from '../../pages/paths';
 import { sendPage } from '../../pages/sendPage';
 import { DownloadPage, ExportGonePage } from './DownloadPage';
@@ -40,7 +40,7 @@ export function exportRoutes(deps: Deps): Router {
     const zip = job?.zips[Number(number) - 1];
     if (!job || !zip) return next();
     const { key } = zip;
-    const disposition = contentDisposition(zip.fileName);
+    const disposition = dispositionFor(zip.fileName);
 
     if (deps.store) {
       const expiresAt = Math.min(deps.clock() + limits.signedUrlLifeMs, job.expiresAt ?? Infinity);
