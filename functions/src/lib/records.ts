@@ -3,6 +3,7 @@ import { compoundQueries, type CompoundQueryName, type Lookup } from '@domain/qu
 import { id as idSchema, toStored } from '@domain/records/fields';
 import { Refusal } from '@domain/refusal';
 import {
+  FieldPath,
   FieldValue,
   type DocumentData,
   type DocumentReference,
@@ -137,4 +138,14 @@ export function dueAmong(
 ): Query {
   const { from, equal, range } = compoundQueries[query];
   return due(deps, from, range, now).where(equal, '==', value);
+}
+
+/** Documents whose ids run from `first` to `last`, in order. */
+export function idsBetween(
+  { db }: Pick<Deps, 'db'>,
+  name: CollectionName,
+  first: string,
+  last: string,
+): Query {
+  return db.collection(name).orderBy(FieldPath.documentId()).startAt(first).endAt(last);
 }

@@ -2,6 +2,7 @@ import { APP_SCHEME } from '@domain/links';
 import {
   DarkTheme,
   DefaultTheme,
+  getStateFromPath,
   NavigationContainer,
   type LinkingOptions,
 } from '@react-navigation/native';
@@ -59,6 +60,7 @@ export function Navigator(): ReactElement {
   return (
     <NavigationContainer
       linking={linking}
+      initialState={inBrowser ? getStateFromPath(location.pathname, linking.config) : undefined}
       documentTitle={{ enabled: false }}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
     >
