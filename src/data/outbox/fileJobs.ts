@@ -1,11 +1,14 @@
 import { MB } from '@domain/limits';
 import type { MemoryOrigin } from '@domain/records/memory';
 import { Refusal } from '@domain/refusal';
+import type { PartStore } from '@domain/upload/mediaStore';
 import { uploadFile } from '@domain/upload/uploadFile';
 import type { MediaStore } from '@/services/mediaStore';
-import { fileKey, type OutboxContext, type UploadProgress } from './context';
+import { fileKey, recordKey, type OutboxContext, type UploadProgress } from './context';
+import { DIRECTORY_KEY, pushDirectory } from './directoryJobs';
 import type { Job } from './jobRunner';
 import { workFolder } from './paths';
+import { saveChanges } from './recordJobs';
 import { refusalMessage } from './refusals';
 import { without, type LocalFile, type MemoryEntry, type Recording } from './state';
 
@@ -68,6 +71,21 @@ async function chooseOutgoing(
   return sizeBytes ? { path, sizeBytes } : recording.original;
 }
 
+/** A file's arrival may send the memory, so edits made while it went up must get there first. */
+function afterEdits(context: OutboxContext, store: PartStore, id: string): PartStore {
+  return {
+    startUpload: (file) => store.startUpload(file),
+    uploadPart: (...part) => store.uploadPart(...part),
+    async complete(uploadId) {
+      await context.runner.exclusive(DIRECTORY_KEY, () => pushDirectory(context));
+      await context.runner.exclusive(recordKey(id), () =>
+        saveChanges(context, id).catch(refusalMessage),
+      );
+      await store.complete(uploadId);
+    },
+  };
+}
+
 async function upload(
   context: OutboxContext,
   store: MediaStore,
@@ -81,7 +99,7 @@ async function upload(
     if ((await files.size(path)) !== sizeBytes)
       throw new Refusal('not-found', 'The file is no longer on this phone.');
     await uploadFile({
-      store,
+      store: kind === 'memory' ? afterEdits(context, store, id) : store,
       file: { id: `${id}-${kind}`, target: { kind, memoryId: id }, sizeBytes },
       readPart: (offset, length) => files.readPart(path, offset, length),
       onProgress: (sent) =>
