@@ -58,8 +58,9 @@ export function matcherFor(query: string): (folded: string) => boolean {
   return (folded) => words.every((word) => folded.includes(word));
 }
 
+/** What someone is called in a sentence. */
 export function firstName(name: string): string {
-  return cleanLine(name).split(' ')[0] ?? '';
+  return shorten(cleanLine(name).split(' ')[0] ?? '', 30);
 }
 
 export function initials(name: string): string {

@@ -54,6 +54,7 @@ export async function openRecordCache<R>(files: Files, path: string): Promise<Re
   ]);
   const follows = base && later?.generation === base.generation ? later : null;
   let generation = base?.generation ?? 0;
+  let hasBase = base !== null;
   let recent = new Map(follows?.entries);
   let all = new Map([...(base?.entries ?? []), ...recent]);
 
@@ -79,10 +80,14 @@ export async function openRecordCache<R>(files: Files, path: string): Promise<Re
   const baseFile = savedFile(files, paths.base, () => snapshot(all));
   const recentFile = savedFile(files, paths.recent, () => snapshot(recent));
 
-  function rebase(): Promise<void> {
+  async function rebase(): Promise<void> {
     generation = Math.max(generation + 1, Date.now());
     recent = new Map();
-    return baseFile.save();
+    hasBase = true;
+    await baseFile.save().catch((error: unknown) => {
+      hasBase = false;
+      throw error;
+    });
   }
 
   return {
@@ -97,7 +102,7 @@ export async function openRecordCache<R>(files: Files, path: string): Promise<Re
         records: changes.length ? present() : state.records,
         since: since ?? state.since,
       }));
-      return generation === 0 || recent.size > MOST_RECENT ? rebase() : recentFile.save();
+      return !hasBase || recent.size > MOST_RECENT ? rebase() : recentFile.save();
     },
     replace(entries, since) {
       all = new Map(entries);

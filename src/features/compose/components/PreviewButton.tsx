@@ -43,5 +43,5 @@ export function PreviewButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginTop: spacing.xs, marginLeft: -spacing.md },
+  button: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

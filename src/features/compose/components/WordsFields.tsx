@@ -8,7 +8,7 @@ import { MemoryCover } from '@/data/views/MemoryCover';
 import { spacing } from '@/lib/tokens';
 import type { ContentForm } from '../hooks/useContentForm';
 
-const SHORT_NOTE = 50;
+const SHORT_TITLE = 15;
 
 export function WordsFields({
   memory,
@@ -17,7 +17,7 @@ export function WordsFields({
   memory: MemoryView;
   form: ContentForm;
 }): ReactElement {
-  const roomy = useWatch({ control, name: 'note', compute: (note) => note.length > SHORT_NOTE });
+  const long = useWatch({ control, name: 'title', compute: ({ length }) => length > SHORT_TITLE });
   return (
     <View style={styles.fields}>
       <View style={styles.head}>
@@ -31,6 +31,7 @@ export function WordsFields({
             placeholder="Name it"
             limit={limits.title}
             returnKeyType="done"
+            inputStyle={long && styles.longTitle}
           />
           <FormField
             control={control}
@@ -41,7 +42,7 @@ export function WordsFields({
             placeholder="Add a note"
             multiline
             limit={limits.note}
-            inputStyle={roomy && styles.note}
+            inputStyle={styles.note}
           />
         </View>
       </View>
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
   fields: { gap: spacing.md, paddingTop: spacing.xs },
   head: { flexDirection: 'row', gap: spacing.lg },
   beside: { flex: 1 },
-  note: { minHeight: 104, maxHeight: 200 },
+  longTitle: { fontSize: 18 },
+  note: { maxHeight: 200 },
   letter: { minHeight: 132, maxHeight: 240 },
 });

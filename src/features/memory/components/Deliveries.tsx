@@ -1,10 +1,8 @@
 import type { Delivery } from '@domain/records/delivery';
 import { REMOVED_PERSON } from '@domain/records/person';
 import { useState, type ReactElement } from 'react';
-import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { IconDisc } from '@/components/IconDisc';
 import { MenuSheet } from '@/components/MenuSheet';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
@@ -16,6 +14,7 @@ import { useOnline } from '@/lib/network';
 import { useNow } from '@/lib/useNow';
 import { useDeliveryMenu } from '../hooks/useDeliveryMenu';
 import { deliveryLine, isTroubled } from '../words';
+import { PersonFace } from './PersonFace';
 import { ResendSheet } from './ResendSheet';
 
 interface Opened {
@@ -50,7 +49,7 @@ export function Deliveries({ memoryId }: { memoryId: string }): ReactElement {
     return (
       <Row
         key={delivery.id}
-        leading={recipient ? <Avatar name={name} /> : <IconDisc icon="person-outline" size={46} />}
+        leading={<PersonFace person={recipient} />}
         title={name}
         subtitle={deliveryLine(delivery, now)}
         subtitleTone={troubled ? 'danger' : 'quiet'}

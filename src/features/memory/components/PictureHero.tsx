@@ -50,7 +50,7 @@ export function PictureHero({ memory, onBack, onMore }: PictureHeroProps): React
     <View style={styles.foot}>
       <LinearGradient
         colors={[fixed.clear, fixed.shade, fixed.shade]}
-        locations={[0, 0.6, 1]}
+        locations={[0, 0.45, 1]}
         style={styles.caption}
       >
         <Heading memory={memory} overPicture />

@@ -3,7 +3,6 @@ import { SELF_ID } from '@domain/recipients';
 import { listNames } from '@domain/text';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/Avatar';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -13,6 +12,7 @@ import { useDirectory } from '@/data/people/useDirectory';
 import type { Route } from '@/data/people/useRoutes';
 import { useAppNavigation } from '@/lib/routes';
 import { spacing } from '@/lib/tokens';
+import { PersonFace } from './PersonFace';
 
 /** Whom an unsent memory would reach, and how. */
 export function Recipients({
@@ -34,7 +34,7 @@ export function Recipients({
       {routes.map(({ person, channel, obstacle }) => (
         <Row
           key={person.id}
-          leading={<Avatar name={person.name} />}
+          leading={<PersonFace person={person} />}
           title={person.name}
           subtitle={
             channel
