@@ -107,9 +107,10 @@ export async function startServer(stack: Stack, server: Server): Promise<void> {
 export async function run(
   [command, ...args]: Command,
   env: Record<string, string> = {},
+  cwd = ROOT,
 ): Promise<boolean> {
   const child = spawn(command, args, {
-    cwd: ROOT,
+    cwd,
     env: { ...process.env, ...env },
     stdio: 'inherit',
   });

@@ -32,8 +32,9 @@ export async function startMetro(stack: Stack): Promise<void> {
 /** Builds the app as a release is built, minified and without development checks, and serves it. */
 export async function serveBuiltApp(stack: Stack): Promise<void> {
   const folder = path.join(EXPO_ROOT, 'build', String(stack.offset));
-  const command = tool('expo', 'export', EXPO_ROOT, '--platform', 'web', '--output-dir', folder);
-  if (!(await run(command, EXPO_ENVIRONMENT))) throw new PlainError('The app did not build.');
+  const command = tool('expo', 'export', '--platform', 'web', '--output-dir', folder);
+  if (!(await run(command, EXPO_ENVIRONMENT, EXPO_ROOT)))
+    throw new PlainError('The app did not build.');
   const server = express().use(express.static(folder)).listen(stack.ports.app, stack.listenHost);
   await once(server, 'listening');
 }
