@@ -1,7 +1,7 @@
 import type { CollectionName, RecordOf } from '@domain/collections';
-import { FieldPath, type Query } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 import type { Deps } from '../lib/deps';
-import { matching } from '../lib/records';
+import { idsBetween, matching } from '../lib/records';
 
 interface Holding<Field> {
   /** The fields that an export holds. Naming each keeps a token or secret added later out of it. */
@@ -95,6 +95,6 @@ export const heldCollections = Object.keys(holdings) as CollectionName[];
 
 export function heldBy(deps: Deps, uid: string, name: CollectionName): Query {
   return holdings[name].keyedByUid
-    ? deps.db.collection(name).where(FieldPath.documentId(), '==', uid)
+    ? idsBetween(deps, name, uid, uid)
     : matching(deps, name, { ownerId: uid });
 }

@@ -41,7 +41,7 @@ export function DownloadPage({ job, path, timeZone }: DownloadPageProps): ReactE
           ))}
         </div>
       )}
-      {job.expiresAt !== null && <p>{lastDayLine(job.expiresAt, timeZone)}</p>}
+      {job.expiresAt !== null && <p className="caption">{lastDayLine(job.expiresAt, timeZone)}</p>}
     </MessagePage>
   );
 }

@@ -1,9 +1,9 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { FieldPath, type Query } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 import type { Deps } from '../../lib/deps';
 import { requireLiveAccount } from '../../lib/liveAccount';
-import { readQuery, refOf, stored } from '../../lib/records';
+import { idsBetween, readQuery, refOf, stored } from '../../lib/records';
 import type { ObjectStore } from '../../media/objectStore';
 import { deleteAll } from '../deleteAll';
 
@@ -23,11 +23,7 @@ function idOf(key: string): string {
 /** Without a media store an export is only words, which Firestore can hold in pieces. */
 function firestoreShelf(deps: Deps, ownerId: string): Shelf {
   function under(prefix: string): Query {
-    return deps.db
-      .collection('exportChunks')
-      .orderBy(FieldPath.documentId())
-      .startAt(idOf(prefix))
-      .endBefore(`${idOf(prefix)}\uf8ff`);
+    return idsBetween(deps, 'exportChunks', idOf(prefix), `${idOf(prefix)}\uf8ff`);
   }
 
   return {

@@ -1,5 +1,4 @@
 import { MB } from '@domain/limits';
-import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pRetry from 'p-retry';
 import type { ObjectStore } from '../../media/objectStore';
@@ -56,10 +55,12 @@ export async function openStoredFile(
   try {
     const size = await pRetry(() => store.size(key), { retries: RETRIES, minTimeout: RETRY_MS });
     if (size === null) return null;
-    const head = await buffer(readSpan(store, key, 0, Math.min(size, HEAD_BYTES)));
+    const headBytes = Math.min(size, HEAD_BYTES);
+    const head: Uint8Array[] = [];
+    for await (const chunk of readSpan(store, key, 0, headBytes)) head.push(chunk);
     return (async function* () {
-      yield head;
-      yield* readSpan(store, key, head.length, size);
+      yield* head;
+      yield* readSpan(store, key, headBytes, size);
     })();
   } catch {
     return null;

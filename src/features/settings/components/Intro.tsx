@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { spacing, typography } from '@/lib/tokens';
 
+/** A hair wider than a space, since an italic leans back into it. */
+const ITALIC_GAP = '\u200a ';
+
 interface IntroProps {
   title: string;
   /** The title's last words, set in serif italic. */
@@ -14,7 +17,7 @@ export function Intro({ title, accent, message }: IntroProps): ReactElement {
   return (
     <View style={styles.intro}>
       <Text variant="title" heading={2}>
-        {`${title} `}
+        {`${title}${ITALIC_GAP}`}
         <Text variant="accent" style={styles.accent}>
           {accent}
         </Text>

@@ -77,6 +77,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       <Facts label="What will go" facts={LOSSES} />
       <TextField
         label={`Type ${DELETE_WORD} to confirm`}
+        placeholder={DELETE_WORD}
         value={typed}
         onChangeText={setTyped}
         autoCapitalize="characters"

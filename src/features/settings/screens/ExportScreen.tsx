@@ -46,7 +46,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElemen
         <Intro
           title="A copy that is"
           accent="yours"
-          message={`It opens without Tillthen, now or in fifty years. We email you a link to download it, which works for ${EXPORT_LIFE}.`}
+          message={`It opens without Tillthen, for as long as you keep it. We email you a download link that works for ${EXPORT_LIFE}.`}
         />
         {failed && (
           <Notice

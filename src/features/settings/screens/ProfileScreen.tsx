@@ -36,7 +36,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         control={control}
         name="displayName"
         label="Display name"
-        hint="The people you send to see this name and your photo."
+        hint="Your name and photo appear on everything you send."
         limit={limits.name}
         autoCapitalize="words"
         autoComplete="name"
@@ -50,7 +50,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
       </Text>
       <Text variant="caption" tone="quiet" style={styles.hint}>
         {email
-          ? 'This address comes from your Apple ID. The people you send to never see it.'
+          ? 'This address comes from your Apple ID. It is never shown to anyone else.'
           : 'Apple gave us none, so we cannot email you. What became of each memory always shows in the app.'}
       </Text>
     </Screen>

@@ -10,7 +10,7 @@ const search = part<HTMLInputElement>('.finder input');
 let lastFocused: Element | null = null;
 
 function sheetAt(hash: string): HTMLElement | null {
-  return document.getElementById(decodeURIComponent(hash.slice(1)))?.closest('.sheet') ?? null;
+  return document.getElementById(hash.slice(1))?.closest('.sheet') ?? null;
 }
 
 function wakePlayer(sheet: HTMLElement): void {
