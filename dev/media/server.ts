@@ -59,7 +59,7 @@ export function createMediaServer(options: MediaServerOptions): Express {
 
   return express()
     .disable('x-powered-by')
-    .get('/ready', (_request, response) => response.end())
+    .get(['/ready', '/favicon.ico'], (_request, response) => response.end())
     .all('/:sealed', async (request, response) => {
       response.set(HEADERS);
       const grant = openGrant(request.params.sealed, secret);

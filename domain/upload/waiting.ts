@@ -15,7 +15,7 @@ export function onAbort(signal: AbortSignal | undefined, listener: () => void): 
 export function unlessAborted<T>(signal: AbortSignal, work: () => Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
     const forget = onAbort(signal, () => reject(stopped()));
-    if (!signal.aborted) void work().then(resolve, reject).then(forget);
+    if (!signal.aborted) work().finally(forget).then(resolve, reject);
   });
 }
 

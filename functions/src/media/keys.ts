@@ -26,3 +26,7 @@ export function isKeyOf(ownerId: string, key: string): boolean {
   const [first, ...rest] = key.split('/');
   return first === ownerId && rest.length > 0 && rest.every((name) => /^\w[\w.-]*$/.test(name));
 }
+
+export function keysOf(ownerId: string, keys: readonly (string | null | undefined)[]): string[] {
+  return keys.flatMap((key) => (key && isKeyOf(ownerId, key) ? key : []));
+}

@@ -98,8 +98,16 @@ export async function purge(deps: Deps, upload: UploadRecord, keepRecord = false
   });
 }
 
-/** Marks folders for removal. Run the result after the commit; failing that, the sweep does. */
-export function retire(deps: Deps, tx: Transaction, uploads: readonly UploadRecord[]): Purge {
+/**
+ * Marks folders for removal. Run the result after the commit; failing that, the sweep does.
+ * `keys` go as well: a file put into the store directly, as by a restore, has no record.
+ */
+export function retire(
+  deps: Deps,
+  tx: Transaction,
+  uploads: readonly UploadRecord[],
+  keys: readonly string[] = [],
+): Purge {
   const purges = uploads.map((upload) => {
     // A preparation may still write there and then die, so its record stays for a second look.
     const busy = upload.status === 'preparing';
@@ -108,6 +116,7 @@ export function retire(deps: Deps, tx: Transaction, uploads: readonly UploadReco
     return () => purge(deps, upload, busy);
   });
   return async () => {
+    for (const key of keys) await deps.store?.remove(key);
     for (const run of purges) await run();
   };
 }

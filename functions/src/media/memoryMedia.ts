@@ -7,7 +7,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Deps } from '../lib/deps';
 import { requireLiveAccount } from '../lib/liveAccount';
 import { find, refOf, stored } from '../lib/records';
-import { coverKeyIn, isKeyOf, mediaKeyIn, newFolder, screenKeyOf } from './keys';
+import { coverKeyIn, keysOf, mediaKeyIn, newFolder, screenKeyOf } from './keys';
 import {
   amend,
   charge,
@@ -31,14 +31,8 @@ export async function retireMemoryMedia(
   memoryId: string,
   memory: Pick<Memory, 'mediaKey' | 'coverKey'> | null,
 ): Promise<Purge> {
-  const purge = retire(deps, tx, await find(deps, 'uploads', { ownerId, memoryId }, tx));
-  return async () => {
-    // A file that was put into the store directly, as by a restore, has no upload record.
-    for (const key of [memory?.mediaKey, memory?.coverKey]) {
-      if (key && isKeyOf(ownerId, key)) await deps.store?.remove(key);
-    }
-    await purge();
-  };
+  const uploads = await find(deps, 'uploads', { ownerId, memoryId }, tx);
+  return retire(deps, tx, uploads, keysOf(ownerId, [memory?.mediaKey, memory?.coverKey]));
 }
 
 export interface MediaCopy {

@@ -5,7 +5,7 @@ import { mediaArrived } from '../delivery/arrival';
 import type { Deps } from '../lib/deps';
 import { liveAccount } from '../lib/liveAccount';
 import { read, refOf, stored } from '../lib/records';
-import { receivedKey } from './keys';
+import { keysOf, receivedKey } from './keys';
 import {
   amend,
   amendIfUnmoved,
@@ -40,8 +40,9 @@ async function commit(
   const current = await reread(deps, tx, upload);
   if (current?.status === 'done') return retire(deps, tx, []);
   if (!current || current.status === 'removing') return null;
-  const [account, memory, rivals] = await Promise.all([
+  const [account, user, memory, rivals] = await Promise.all([
     liveAccount(deps, ownerId, tx),
+    target === 'profile' ? read(deps, 'users', ownerId, tx) : null,
     memoryId ? read(deps, 'memories', memoryId, tx) : null,
     target === 'cover' || target === 'profile' ? rivalsOf(deps, tx, upload) : [],
   ]);
@@ -62,6 +63,7 @@ async function commit(
     deps,
     tx,
     rivals.filter((rival) => rival.status === 'done'),
+    keysOf(ownerId, [user?.photoKey]),
   );
 }
 

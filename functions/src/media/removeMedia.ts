@@ -17,9 +17,9 @@ async function removePhoto(deps: Deps, uid: string, key: string): Promise<void> 
       tx,
     );
     tx.update(refOf(deps, 'users', uid), stored('users', { photoKey: null }));
-    return retire(deps, tx, photos);
+    return retire(deps, tx, photos, [key]);
   });
-  if (purge) await store.remove(key).then(purge);
+  if (purge) await purge();
   else if ((await store.size(key)) !== null) {
     throw new Refusal(
       'failed-precondition',

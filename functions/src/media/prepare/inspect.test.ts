@@ -136,6 +136,19 @@ describe('a recording', () => {
     expect((await samplesOf(bytes)).slice(2)).toEqual([expect.stringContaining('Happy birthday')]);
   });
 
+  test('loses an early index that the recorder left among its frames', async () => {
+    const movie = mediaFile('phone.mov');
+    const [, index, data] = (await fileBoxes(bufferSource(movie))).filter(
+      (box) => box.type !== 'wide',
+    );
+    const stale = Buffer.from(movie.subarray(index.start, index.end)).fill('hoov', 4, 8);
+    const file = Buffer.concat([movie, stale]);
+    file.writeUInt32BE(file.length - data.start, data.start);
+    const { bytes } = await prepared(file);
+    expect(bytes.toString('latin1')).not.toMatch(PLACE);
+    expect(await samplesOf(bytes)).toEqual(await samplesOf(movie));
+  });
+
   test('from a phone held upright is measured upright', async () => {
     expect(await prepared('phone.mov')).toMatchObject({ width: 48, height: 64, durationSec: 4 });
   });

@@ -1,8 +1,9 @@
 // Every maker has its own spot for the location, so all goes but what a player needs.
+import { MB } from '@domain/limits';
 import type { Patch } from '../rewrite';
 import type { Source, Span } from '../source';
 import { blank, boxHeader, children, type Box, type FileBox } from './boxes';
-import type { Track } from './tracks';
+import { chunkStarts, exactSpans, type Track } from './tracks';
 
 const NEEDED_IN_FILE = ['ftyp', 'mdat', 'moof', 'mfra', 'sidx', 'styp'];
 const NEEDED_IN = new Map([
@@ -18,6 +19,9 @@ const SUBTITLE_TRACKS = ['text', 'sbtl', 'subt'];
 /** Drones and dashboard cameras write their position as subtitles. */
 const POSITION = /GPS|latitude|\$G[PN][A-Z]{3}|\d\.\d{4,}\D{1,20}\d{1,3}\.\d{4,}/i;
 const SUBTITLES_CHECKED = 8;
+
+/** A longer gap is no old index. It may be recording that a damaged index has lost track of. */
+const LONGEST_GAP = 4 * MB;
 
 export async function mayHoldPlace(
   source: Source,
@@ -53,4 +57,25 @@ export function blankStrays(boxes: readonly FileBox[], sampleStarts: readonly nu
       return !NEEDED_IN_FILE.includes(type) && (starts[next] ?? Infinity) >= end;
     })
     .map(({ start, end }) => ({ start, end, bytes: boxHeader('free', end - start - 8) }));
+}
+
+/** Blanks the gaps between samples, where a recorder leaves the early indexes that it wrote in case of a crash. */
+export function blankGaps(boxes: readonly FileBox[], tracks: readonly Track[]): Patch[] {
+  const inUse = tracks
+    .flatMap(
+      (track) => exactSpans(track) ?? chunkStarts(track).map((start) => ({ start, end: Infinity })),
+    )
+    .concat(
+      boxes.map((box) =>
+        box.type === 'mdat' ? { ...box, end: box.start + box.headerBytes } : box,
+      ),
+    )
+    .sort((a, b) => a.start - b.start);
+  const fileEnd = boxes.at(-1)?.end ?? 0;
+  let reached = 0;
+  return inUse.flatMap((span, index) => {
+    const end = inUse[index + 1]?.start ?? fileEnd;
+    reached = Math.max(reached, span.end === Infinity ? end : span.end);
+    return reached < end && end - reached <= LONGEST_GAP ? { start: reached, end } : [];
+  });
 }

@@ -5,7 +5,7 @@ import type { Source, Span } from '../source';
 import { blank, boxHeader, fileBoxes, load, required, type Box } from './boxes';
 import { readFragments } from './fragments';
 import { endSeconds, joinFragments } from './joinFragments';
-import { blankNotes, blankStrays, mayHoldPlace } from './place';
+import { blankGaps, blankNotes, blankStrays, mayHoldPlace } from './place';
 import {
   chunkSpans,
   chunkStarts,
@@ -79,6 +79,8 @@ export async function prepareMp4(source: Source, detectedType: string): Promise<
     indexed.concat(fragmented.flatMap(({ samples }) => samples.chunks.map(({ start }) => start))),
   );
 
+  const gaps = headings.length ? [] : blankGaps(boxes, tracks);
+
   const brandEnd = boxes[0]?.type === 'ftyp' ? boxes[0].end : 0;
   const layout: Layout = {
     brand: { start: 0, end: brandEnd },
@@ -100,6 +102,6 @@ export async function prepareMp4(source: Source, detectedType: string): Promise<
     mimeType: picture ? videoType : 'audio/mp4',
     durationSec: mixed ? endSeconds(fragmented) : secondsOf(required(joined ?? movie, 'mvhd')),
     ...(picture && pictureSize(picture)),
-    body: { pieces, patches: strays.concat(placeSpans) },
+    body: { pieces, patches: strays.concat(placeSpans, gaps) },
   };
 }

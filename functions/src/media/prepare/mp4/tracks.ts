@@ -89,3 +89,13 @@ export function chunkSpans(track: Track): Span[] {
     return { start, end: start + length };
   });
 }
+
+/** Null where the table may not tell the whole length of each chunk, as with uncompressed sound. */
+export function exactSpans(track: Track): Span[] | null {
+  const sizes = child(track.table, 'stsz')?.body;
+  if (!sizes || sizes.readUInt32BE(4) !== 0) return null;
+  const spans = chunkSpans(track);
+  let unplaced = spans.reduce((sum, { start, end }) => sum - (end - start), 0);
+  for (let at = 0; at < sizes.readUInt32BE(8); at++) unplaced += sizes.readUInt32BE(12 + at * 4);
+  return unplaced === 0 ? spans : null;
+}

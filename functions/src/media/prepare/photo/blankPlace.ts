@@ -83,12 +83,15 @@ function blankDirectories(file: Buffer): void {
   }
 }
 
+/** Stops where the text does, so that a missing closing tag costs none of the picture. */
 function blankXmp(file: Buffer): void {
   const closing = '</rdf:RDF>';
+  const closesAt = (end: number): boolean =>
+    file[end - 1] === 0x3e && file.toString('latin1', end - closing.length, end) === closing;
   for (const start of positionsOf(file, '<rdf:RDF')) {
-    const end = file.indexOf(closing, start, 'latin1');
-    if (end < 0) return;
-    file.fill(' ', start, end + closing.length);
+    let end = start + 1;
+    while ((file[end] ?? 0) >= 0x09 && !closesAt(end)) end++;
+    file.fill(' ', start, end);
   }
 }
 

@@ -80,7 +80,13 @@ async function cleaned(original: Buffer, mimeType: string, notes: Metadata): Pro
 /** Null where a JPEG would lose something: a raw file, or a scan of several pages. */
 async function decodable(original: Buffer, mimeType: string): Promise<Metadata | null> {
   if (!DECODED_TYPES.test(mimeType)) return null;
-  const reading = sharp(original, { failOn: 'truncated', limitInputPixels: false }).metadata();
+  // A large HEIC has more tiles than sharp expects. Its decoder has limits of its own.
+  const unlimited = /hei[cf]/.test(mimeType);
+  const reading = sharp(original, {
+    failOn: 'truncated',
+    limitInputPixels: false,
+    unlimited,
+  }).metadata();
   if (mimeType !== 'image/tiff') return reading;
   // Many raw files call themselves TIFF, and show only their thumbnail to a TIFF reader.
   const notes = await reading.catch(() => null);
