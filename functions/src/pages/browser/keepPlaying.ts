@@ -4,6 +4,7 @@ import { afresh, clearTrouble, explainTrouble } from './trouble';
 
 const STALE_MS = limits.signedUrlLifeMs / 2;
 const JUST_TRIED_MS = 10_000;
+const SILENCE_MS = 8_000;
 
 /** A player holds on to its signed address, which expires. This fetches a new one, keeping the place. */
 export function keepPlaying(player: HTMLMediaElement): void {
@@ -11,6 +12,7 @@ export function keepPlaying(player: HTMLMediaElement): void {
   let signedAt = Date.now();
   let everShown = player.readyState > 0;
   let place: { at: number; playing: boolean } | null = null;
+  let silence = 0;
 
   function renew(): void {
     place ??= { at: player.currentTime, playing: !player.paused };
@@ -26,6 +28,16 @@ export function keepPlaying(player: HTMLMediaElement): void {
     else void explainTrouble(source, everShown, renew);
   }
 
+  // Chromium may answer a refused address by asking it again for minutes, with no error.
+  function watchForSilence(): void {
+    clearTimeout(silence);
+    silence = window.setTimeout(() => {
+      const starved = !player.paused && player.readyState < player.HAVE_FUTURE_DATA;
+      if (player.readyState > 0 && (starved || player.seeking)) renew();
+    }, SILENCE_MS);
+  }
+
+  onAny(player, ['seeking', 'waiting', 'progress'], watchForSilence);
   player.addEventListener('loadedmetadata', () => {
     if (place) player.currentTime = place.at;
     place = null;

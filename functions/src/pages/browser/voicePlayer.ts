@@ -15,8 +15,8 @@ export function enhanceVoice(root: HTMLElement): void {
   }
 
   function show(): void {
-    const total = length();
-    const at = Math.min(audio.currentTime, total || Infinity);
+    const total = Math.round(length());
+    const at = audio.ended ? total : Math.min(audio.currentTime, total || Infinity);
     root.classList.toggle('playing', !audio.paused);
     button.setAttribute('aria-label', audio.paused ? 'Play' : 'Pause');
     if (!total && audio.seeking) return;

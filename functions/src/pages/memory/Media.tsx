@@ -12,16 +12,21 @@ interface MediaProps {
 
 function Video({ memory, path }: MediaProps): ReactElement {
   return (
-    <video
-      src={`${path}/media`}
-      poster={memory.coverKey ? `${path}/cover` : undefined}
-      width={memory.width ?? undefined}
-      height={memory.height ?? undefined}
-      aria-label={memory.title}
-      preload="metadata"
-      controls
-      playsInline
-    />
+    <div className="film">
+      <video
+        src={`${path}/media`}
+        poster={memory.coverKey ? `${path}/cover` : undefined}
+        width={memory.width ?? undefined}
+        height={memory.height ?? undefined}
+        aria-label={memory.title}
+        preload="metadata"
+        controls
+        playsInline
+      />
+      <button className="glass" aria-label="Play" hidden>
+        <Icon name="play" />
+      </button>
+    </div>
   );
 }
 

@@ -1,5 +1,5 @@
 import { formatBytes } from '@domain/format';
-import { isWhole, type MemoryKind } from '@domain/records/memory';
+import { isWhole, type Memory } from '@domain/records/memory';
 import type { ReactElement } from 'react';
 import { fileNameOf } from '../../media/fileNames';
 import { LinkButton } from '../components/Button';
@@ -10,13 +10,11 @@ import { Media } from './Media';
 import type { Showing } from './showing';
 import { lastDayLine } from './wording';
 
-const PAGE_CLASSES: Record<MemoryKind, string> = {
-  video: 'memory wide',
-  photo: 'memory wide',
-  audio: 'memory',
-  upload: 'memory',
-  text: 'memory letter',
-};
+function layoutOf({ kind, width, height }: Memory): string {
+  if (kind === 'text') return 'memory letter';
+  if (kind !== 'video' && kind !== 'photo') return 'memory';
+  return width && height && height > width ? 'memory wide upright' : 'memory wide';
+}
 
 interface MemoryPageProps {
   showing: Showing;
@@ -32,7 +30,7 @@ export function MemoryPage({ showing, now, preview, links }: MemoryPageProps): R
   return (
     <Page
       title="A memory for you"
-      className={PAGE_CLASSES[memory.kind]}
+      className={layoutOf(memory)}
       script="memory"
       links={links}
       personal
@@ -62,7 +60,9 @@ export function MemoryPage({ showing, now, preview, links }: MemoryPageProps): R
           Save the words too
         </a>
       )}
-      {expiresAt !== null && <p className="caption">{lastDayLine(expiresAt, sender.timeZone)}</p>}
+      {expiresAt !== null && (
+        <p className="caption last-day">{lastDayLine(expiresAt, sender.timeZone)}</p>
+      )}
     </Page>
   );
 }
@@ -70,7 +70,7 @@ export function MemoryPage({ showing, now, preview, links }: MemoryPageProps): R
 /** A letter as it is saved: no link, no token, and no "years ago" that would go stale. */
 export function KeptLetter({ memory, sender }: Pick<Showing, 'memory' | 'sender'>): ReactElement {
   return (
-    <Page title={memory.title} className={PAGE_CLASSES.text}>
+    <Page title={memory.title} className="memory letter">
       <Heading memory={memory} sender={sender} photoUrl={null} now={memory.createdAt} />
       <Prose className="words" text={memory.text ?? ''} />
     </Page>

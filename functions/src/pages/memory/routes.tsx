@@ -2,7 +2,7 @@ import { SELF_ID } from '@domain/recipients';
 import { Router } from 'express';
 import { markOpened } from '../../delivery/opened';
 import type { Deps } from '../../lib/deps';
-import { safeName } from '../../media/fileNames';
+import { dispositionFor, safeName } from '../../media/fileNames';
 import { downloadUrl, inlineUrl, pictureUrl, screenUrl } from '../../media/urls';
 import { linkRouter, redirectTo, type LinkHandler, type LinkHandlers } from '../linkRouter';
 import { renderOfflinePage, sendPage } from '../sendPage';
@@ -14,7 +14,7 @@ function fileRoutes(deps: Deps): LinkHandlers<Showing> {
   const keepFile = redirectTo<Showing>(({ memory }) => downloadUrl(deps, memory));
   const keepWords: LinkHandler<Showing> = ({ memory, sender }, { response }) => {
     response
-      .attachment(`${safeName(memory.title)}.html`)
+      .set('Content-Disposition', dispositionFor(`${safeName(memory.title)}.html`))
       .send(renderOfflinePage(deps, <KeptLetter memory={memory} sender={sender} />));
   };
   return {

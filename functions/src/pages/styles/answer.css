@@ -7,7 +7,9 @@
 }
 .answer textarea {
   min-height: 180px;
-  resize: vertical;
+  max-height: 70vh;
+  resize: none;
+  field-sizing: content;
 }
 .answer .count {
   text-align: end;

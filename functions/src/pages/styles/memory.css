@@ -5,6 +5,9 @@
   max-width: 52rem;
   padding-top: clamp(24px, 6vh, 56px);
 }
+.memory.upright {
+  max-width: 30rem;
+}
 .memory header {
   max-width: 34rem;
   margin: 0 auto 24px;
@@ -29,6 +32,10 @@
   color: var(--quiet);
   font-size: 0.9375rem;
   line-height: 1.45;
+  text-wrap: balance;
+}
+.caption.last-day {
+  text-wrap: pretty;
 }
 .note {
   margin-top: 22px;
@@ -86,6 +93,16 @@ video,
 video {
   max-height: 78vh;
   background: var(--well);
+}
+.film {
+  position: relative;
+}
+.film .glass {
+  top: calc(50% - 38px);
+  right: calc(50% - 38px);
+  width: 76px;
+  height: 76px;
+  font-size: 28px;
 }
 .photo {
   position: relative;
@@ -183,7 +200,8 @@ video {
   .viewer {
     display: none;
   }
-  .memory.letter {
+  .memory.letter,
+  .letter header {
     max-width: none;
   }
   .note,

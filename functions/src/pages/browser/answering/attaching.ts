@@ -41,7 +41,10 @@ export function enhanceAttaching(
 
   /** Changes apply in the order that they were asked for, and Send waits for them all. */
   function change(make: () => Promise<Attachment | null> | Attachment | null): void {
-    settled = settled.then(make).then(keep, () => say('That could not be read. Please try again.'));
+    settled = settled.then(make).then(keep, () => {
+      keep(current);
+      say('That could not be read. Please try again.');
+    });
   }
 
   async function restore(): Promise<void> {

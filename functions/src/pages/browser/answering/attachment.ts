@@ -20,6 +20,7 @@ export interface Slice {
 const SPEECH_RATE = 24_000;
 // Decoded sound is held whole in memory, of which an old phone has little.
 const DECODE_LIMIT = { seconds: 20 * 60, bytes: 60 * MB };
+const LEAST_BYTES_A_SECOND = 4_000;
 const LEVELS = 640;
 const POSTER_SIDE = 1_280;
 const PATIENCE_MS = 8_000;
@@ -82,7 +83,9 @@ export async function fromFile(file: File, name: string | null): Promise<Attachm
   await reaches(player, 'loadedmetadata');
   const durationSec = Number.isFinite(player.duration) ? Math.round(player.duration) : null;
   const poster = player.videoWidth ? await frameOf(player) : null;
-  const samples = player.videoWidth ? null : await decode(file, durationSec ?? 0);
+  const samples = player.videoWidth
+    ? null
+    : await decode(file, durationSec ?? file.size / LEAST_BYTES_A_SECOND);
   player.removeAttribute('src');
   player.load();
   URL.revokeObjectURL(src);
@@ -90,10 +93,9 @@ export async function fromFile(file: File, name: string | null): Promise<Attachm
 }
 
 export async function fromRecording(slices: Slice[]): Promise<Attachment> {
-  const recorded = new Blob(
-    slices.map(({ blob }) => blob),
-    { type: slices[0]?.blob.type },
-  );
+  // A copy, since slices that were read back from storage are about to be erased there.
+  const bytes = await new Blob(slices.map(({ blob }) => blob)).arrayBuffer();
+  const recorded = new Blob([bytes], { type: slices[0]?.blob.type });
   const seconds = slices[slices.length - 1]?.endSec ?? 0;
   // An iPhone cannot play what browsers without AAC record. Everything plays a WAV.
   const samples = recorded.type.includes('mp4') ? null : await decode(recorded, seconds);

@@ -25,6 +25,7 @@ export function draftFor(inviteId: string): Draft {
   const key = `tillthen.answer.v1.${inviteId}`;
   const files = createStore(`${key}.file`, 'file');
   const slices = createStore(`${key}.slices`, 'slices');
+  let takes = 0;
   return {
     readText: () => ifAllowed(() => localStorage.getItem(key)),
     saveText: (text) =>
@@ -32,14 +33,16 @@ export function draftFor(inviteId: string): Draft {
     readSlices: () => ifAllowed(() => values<Slice>(slices)),
     saveSlice: (index, slice) =>
       ifAllowed(async () => {
+        if (index === 0) takes += 1;
         await Promise.all([index === 0 && clear(slices), set(index, slice, slices)]);
       }),
     readAttachment: () => ifAllowed(() => get<Attachment>('attachment', files)),
     saveAttachment: (attachment) =>
       ifAllowed(async () => {
-        await clear(files);
-        if (attachment) await set('attachment', attachment, files);
-        await clear(slices);
+        const take = takes;
+        await (attachment ? set('attachment', attachment, files) : clear(files));
+        // A large file is slow to save, and another recording may have begun meanwhile.
+        if (take === takes) await clear(slices);
       }),
   };
 }
