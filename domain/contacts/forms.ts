@@ -7,13 +7,13 @@ import { birthdayField, formatBirthday } from './birthdayText';
 import { isCountry, type Country } from './countries';
 import { emailField } from './email';
 import { formatPhone, readPhone } from './phone';
-import { plain } from './reading';
+import { isFilled } from './reading';
 
 export const GROUP_IS_FULL = `A group can have up to ${plural(limits.recipients, 'person', 'people')}`;
 
 export const personForm = z
   .object({
-    name: typedLine('A name', limits.name).refine(plain, 'Enter their name'),
+    name: typedLine('A name', limits.name).refine(isFilled, 'Enter their name'),
     relationship: typedLine('A relationship', limits.relationship),
     email: emailField,
     phone: z.string(),
@@ -24,7 +24,7 @@ export const personForm = z
     groupIds: z.array(z.string()),
   })
   .superRefine(({ email, phone, country }, context) => {
-    if (plain(phone)) {
+    if (isFilled(phone)) {
       const { problem } = readPhone(phone, country);
       if (problem) context.addIssue({ code: 'custom', path: ['phone'], message: problem });
     } else if (!email) {
@@ -67,7 +67,7 @@ export function personFormValues(
 }
 
 export const groupForm = z.object({
-  name: typedLine('A name', limits.name).refine(plain, 'Name the group'),
+  name: typedLine('A name', limits.name).refine(isFilled, 'Name the group'),
   memberIds: z.array(z.string()).max(limits.recipients, GROUP_IS_FULL),
 });
 

@@ -7,7 +7,7 @@ import { plausibleBirthday } from './birthdayText';
 import { countryName, type Country } from './countries';
 import { readEmail } from './email';
 import { isNational, readPhone } from './phone';
-import { plain } from './reading';
+import { isFilled } from './reading';
 
 /** An entry as an address book holds it: nothing in it has been cleaned or checked. */
 export interface AddressBookEntry {
@@ -31,14 +31,16 @@ export interface Candidate {
 
 /** What an entry is listed as: its name, or else its number or address. */
 export function entryName({ name, phones, emails }: AddressBookEntry): string {
-  return shorten(cleanLine([name, ...phones, ...emails].find(plain) ?? 'No name'), limits.name);
+  return shorten(cleanLine([name, ...phones, ...emails].find(isFilled) ?? 'No name'), limits.name);
 }
 
 function problemOf(entry: AddressBookEntry, email: string | null, country: Country): string | null {
   if (entry.phones.some(isNational)) return `Not a number in ${countryName(country)}`;
-  if (entry.phones.some(plain)) return 'The phone number is not one that takes texts';
+  if (entry.phones.some(isFilled)) return 'The phone number is not one that takes texts';
   if (email) return null;
-  return entry.emails.some(plain) ? 'The email address is incomplete' : 'No phone number or email';
+  return entry.emails.some(isFilled)
+    ? 'The email address is incomplete'
+    : 'No phone number or email';
 }
 
 export function readEntry(entry: AddressBookEntry, country: Country, now = Date.now()): Candidate {

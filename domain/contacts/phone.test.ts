@@ -53,8 +53,21 @@ test('a national number from elsewhere names the country assumed, and reads once
   expect(readPhone('(415) 555-2671', 'US').value).toBe('+14155552671');
 });
 
+test('a range that is not known yet is accepted only where it is written the local way', () => {
+  expect(readPhone('07700 900123', 'GB').value).toBe('+447700900123');
+  expect(readPhone('06 39 98 12 34', 'FR').value).toBe('+33639981234');
+  for (const [typed, country] of [
+    ['(202) 555-0143', 'GB'],
+    ['06 39 98 12 34', 'GB'],
+    ['06 39 98 12 34', 'US'],
+    ['1234567890', 'US'],
+  ])
+    expect(readPhone(typed, country).problem).toMatch(/change the country/);
+});
+
 test.each([
   ['+44 20', /too few/],
+  ['+44 7400 12345', /a digit is missing/],
   ['+999 1234 5678', /No country/],
   ['020 7946 O958', /without letters/],
   ['4.42079E+11', /without letters/],

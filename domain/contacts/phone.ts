@@ -1,4 +1,8 @@
-import { parsePhoneNumberFromString, validatePhoneNumberLength } from 'libphonenumber-js/max';
+import {
+  parsePhoneNumberFromString,
+  validatePhoneNumberLength,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
 import { countryName, type Country } from './countries';
 import { latinDigits, plain, refused, understood, type Reading } from './reading';
 
@@ -24,15 +28,27 @@ export function isNational(typed: string): boolean {
   return /^(?!00)\d/.test(bare(typed));
 }
 
-/** Only its length is checked, so that a range opened after this release can still be entered. */
+/**
+ * New ranges open all the time, so one that is not known passes if it has its country's shape.
+ * Where that country is only assumed, it must also have been typed as it is dialled there.
+ */
+function isPlausible(number: PhoneNumber, nationalDigits?: string): boolean {
+  if (number.isValid()) return true;
+  const groups = number.formatNational().match(/\d+/g) ?? [];
+  const dialledSo = !nationalDigits || nationalDigits === groups.join('');
+  return number.isPossible() && groups.length > 1 && dialledSo;
+}
+
 function readInternational(digits: string): Reading<string> {
   const number = parsePhoneNumberFromString(digits, { extract: false });
-  if (number?.isPossible()) return understood(number.number);
+  if (number && isPlausible(number)) return understood(number.number);
   const fault = validatePhoneNumberLength(digits);
   if (fault === 'INVALID_COUNTRY')
     return refused('No country has that code. Check the first digits');
   if (fault === 'TOO_SHORT') return refused('That is too few digits for a phone number');
-  return refused(fault === 'TOO_LONG' ? TOO_MANY : 'Check the number: a digit is missing or extra');
+  return refused(
+    fault === 'TOO_LONG' ? TOO_MANY : 'Check the number: a digit is missing, extra or wrong',
+  );
 }
 
 /** Reads a number as typed or pasted into E.164, taking a national one to be in `country`. */
@@ -46,7 +62,7 @@ export function readPhone(typed: string, country: Country): Reading<string> {
   if (digits.startsWith('+')) return readInternational(digits);
 
   const number = parsePhoneNumberFromString(digits, { defaultCountry: country, extract: false });
-  if (number?.isValid()) return understood(number.number);
+  if (number && isPlausible(number, digits)) return understood(number.number);
   if (digits.startsWith('00')) return readInternational(`+${digits.slice(2)}`);
   return refused(
     `That is not a number in this country (${countryName(country)}). Check it, or change the country`,

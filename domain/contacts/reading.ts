@@ -31,10 +31,14 @@ export function plain(typed: string): string {
   return cleanLine(typed.normalize('NFKC').replace(/\p{Cf}/gu, ''));
 }
 
+export function isFilled(typed: string): boolean {
+  return /[^\s\p{Cc}\p{Cf}\p{Cs}]/u.test(typed);
+}
+
 /** A form field that may be left empty, and is then null. */
 export function optionalField<T>(read: (typed: string) => Reading<T>): z.ZodType<T | null, string> {
   return z.string().transform((typed, context) => {
-    if (!plain(typed)) return null;
+    if (!isFilled(typed)) return null;
     const { value, problem } = read(typed);
     // `continue` lets the form's own checks run too, so that every error shows at once.
     if (problem)

@@ -7,6 +7,7 @@ import { formatAhead } from '@/lib/dates';
 import { dotted } from '@/lib/dotted';
 
 const BIRTHDAY_IS_NEAR = 42 * DAY;
+const NO_BREAK_SPACE = '\u00a0';
 
 export const NOT_SAVED = 'Not saved to your account';
 
@@ -17,7 +18,7 @@ export interface Tally {
 }
 
 export function addressLine({ email, phone }: PersonContent): string {
-  return dotted(email, phone && formatPhone(phone));
+  return dotted(email, phone && formatPhone(phone).replace(/ /g, NO_BREAK_SPACE));
 }
 
 /** "Birthday in 5 weeks", or null while it is further off. */

@@ -21,7 +21,7 @@ export interface Request extends Spark {
 }
 
 export interface Requests {
-  /** Newest first. Undefined until this phone has heard from the server. */
+  /** Most lately asked or answered first. Undefined until this phone has heard from the server. */
   requests: Request[] | undefined;
   failed: boolean;
   retry: () => void;
@@ -29,6 +29,10 @@ export interface Requests {
 
 function inOrder(a: InviteView, b: InviteView): number {
   return (b.answeredAt ?? 0) - (a.answeredAt ?? 0) || a.name.localeCompare(b.name);
+}
+
+function lastStirred({ createdAt, invites }: Request): number {
+  return invites[0]?.answeredAt ?? createdAt;
 }
 
 export function useRequests(): Requests {
@@ -60,7 +64,7 @@ export function useRequests(): Requests {
       });
     }
     for (const request of byId.values()) request.invites.sort(inOrder);
-    return [...byId.values()].sort((a, b) => b.createdAt - a.createdAt);
+    return [...byId.values()].sort((a, b) => lastStirred(b) - lastStirred(a));
   }, [sparks.data, invites.data, memories, peopleById, now]);
 
   return {

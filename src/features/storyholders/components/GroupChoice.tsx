@@ -5,24 +5,20 @@ import { GROUP_IS_FULL } from '@domain/contacts/forms';
 import { limits } from '@domain/limits';
 import type { Group } from '@domain/records/person';
 import { Chip } from '@/components/Chip';
-import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { useDirectory } from '@/data/people/useDirectory';
-import { useAnnouncement } from '@/lib/announce';
 import { spacing } from '@/lib/tokens';
 import type { PersonControl } from '../hooks/usePersonForm';
 
 interface GroupChoiceProps {
   control: PersonControl;
-  effect: string | null;
   personId?: string;
 }
 
-export function GroupChoice({ control, effect, personId }: GroupChoiceProps): ReactElement {
+export function GroupChoice({ control, personId }: GroupChoiceProps): ReactElement {
   const { groups } = useDirectory();
   const { value, onChange } = useController({ control, name: 'groupIds' }).field;
-  useAnnouncement(effect);
 
   function toggle({ id, memberIds }: Group): void {
     const others = memberIds.filter((memberId) => memberId !== personId);
@@ -38,7 +34,7 @@ export function GroupChoice({ control, effect, personId }: GroupChoiceProps): Re
       </Text>
       {groups.length === 0 && (
         <Text variant="caption" tone="quiet">
-          None yet. You can make one, such as Family, under Storyholders.
+          None yet. You can make one under Storyholders.
         </Text>
       )}
       <View style={styles.chips}>
@@ -53,7 +49,6 @@ export function GroupChoice({ control, effect, personId }: GroupChoiceProps): Re
           />
         ))}
       </View>
-      {effect && <Notice icon="time-outline" message={effect} />}
     </View>
   );
 }

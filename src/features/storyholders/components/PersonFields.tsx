@@ -30,6 +30,7 @@ export function PersonFields({ control, focus, personId }: PersonFieldsProps): R
   const email = readEmail(typedEmail).value;
   const sharer = email && people.find((other) => other.email === email && other.id !== personId);
   const birthday = readBirthdayText(typedBirthday).value;
+  const readAs = birthday && formatBirthday(birthday);
 
   return (
     <>
@@ -85,7 +86,7 @@ export function PersonFields({ control, focus, personId }: PersonFieldsProps): R
         name="birthday"
         label="Birthday"
         placeholder="9 May 2016"
-        hint={birthday ? formatBirthday(birthday) : 'The year is optional.'}
+        hint={readAs && readAs !== typedBirthday ? readAs : 'The year is optional.'}
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="next"

@@ -1,11 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { recipientIdsOf, SELF_ID } from '@domain/recipients';
+import type { Memory } from '@domain/records/memory';
 import type { Person } from '@domain/records/person';
 import { firstName } from '@domain/text';
 import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
 import { useMemories } from '@/data/memories/useMemories';
 import { useDirectory } from '@/data/people/useDirectory';
+import { standings } from '@/data/views/standing';
 import { useAppNavigation } from '@/lib/routes';
 import { useRemoval } from '../hooks/useRemoval';
 import { useShortcuts } from '../hooks/useShortcuts';
@@ -15,6 +17,12 @@ import { OnceKnown } from './OnceKnown';
 import { PersonFacts } from './PersonFacts';
 import { Profile } from './Profile';
 import { RefusedNotice } from './RefusedNotice';
+
+/** That a memory for several people was opened, or failed, may be true only of the others. */
+function statusFor(personId: string, { recipientIds, failedIds }: Memory): string | undefined {
+  const aboutThem = recipientIds.length < 2 || failedIds.includes(personId);
+  return aboutThem ? undefined : standings.sent.label;
+}
 
 export function PersonProfile({ person }: { person: Person }): ReactElement {
   const navigation = useAppNavigation();
@@ -47,6 +55,7 @@ export function PersonProfile({ person }: { person: Person }): ReactElement {
         { label: 'Groups', rows: groups.filter(({ memberIds }) => memberIds.includes(id)) },
         ...shared,
       ]}
+      statusOf={(memory) => statusFor(id, memory)}
       ending={
         shared.every(({ rows }) => rows.length === 0) && (
           <OnceKnown name="memories">

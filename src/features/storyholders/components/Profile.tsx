@@ -14,11 +14,13 @@ import type { Section } from '../sections';
 import { GroupRow } from './GroupRow';
 import { PersonRow } from './PersonRow';
 
+const LONG_NAME = 30;
+
 type Item = Section | Section['rows'][number];
 
-function itemOf(item: Item): ReactElement {
+function itemOf(item: Item, statusOf: ProfileProps['statusOf']): ReactElement {
   if ('rows' in item) return <SectionLabel>{item.label}</SectionLabel>;
-  if ('kind' in item) return <MemoryRow memory={item} />;
+  if ('kind' in item) return <MemoryRow memory={item} value={statusOf?.(item)} />;
   return 'memberIds' in item ? <GroupRow group={item} /> : <PersonRow person={item} />;
 }
 
@@ -29,6 +31,8 @@ interface ProfileProps {
   actions: ActionCell[];
   /** One without rows is left out. */
   sections: Section[];
+  /** Words in place of a memory's own status. */
+  statusOf?: (memory: MemoryView) => string | undefined;
   /** Between the actions and the sections. */
   children: ReactNode;
   /** After the sections. */
@@ -42,6 +46,7 @@ export function Profile({
   caption,
   actions,
   sections,
+  statusOf,
   children,
   ending,
 }: ProfileProps): ReactElement {
@@ -58,14 +63,14 @@ export function Profile({
         data={items}
         keyExtractor={({ key }) => key}
         getItemType={({ item }) => ('rows' in item ? 'label' : 'kind' in item ? 'memory' : 'row')}
-        renderItem={({ item }) => <View style={styles.padded}>{itemOf(item.item)}</View>}
+        renderItem={({ item }) => <View style={styles.padded}>{itemOf(item.item, statusOf)}</View>}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <>
             <View style={[styles.padded, styles.head]}>
               {portrait}
               <View style={styles.words}>
-                <Text variant="title" heading={1}>
+                <Text variant={name.length > LONG_NAME ? 'headline' : 'title'} heading={1}>
                   {name}
                 </Text>
                 {caption ? <Text tone="quiet">{caption}</Text> : null}

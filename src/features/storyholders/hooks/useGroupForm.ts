@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { effectOnWaiting, replacing } from '@domain/contacts/effects';
+import { replacing } from '@domain/contacts/effects';
 import { groupForm, type GroupFormValues } from '@domain/contacts/forms';
 import type { Group } from '@domain/records/person';
 import { useConfirm } from '@/components/useConfirm';
 import { DISCARD_CHANGES, useLeaveGuard } from '@/components/useLeaveGuard';
-import { useMemories } from '@/data/memories/useMemories';
 import { useDirectory } from '@/data/people/useDirectory';
 import { useOutbox } from '@/data/session/session';
+import { useRegrouping } from './useRegrouping';
 
 export interface GroupFormOptions {
   group: Group | undefined;
@@ -26,7 +26,7 @@ export function useGroupForm({ group, onSaved, onCancel }: GroupFormOptions): Gr
   const outbox = useOutbox();
   const confirm = useConfirm();
   const directory = useDirectory();
-  const memories = useMemories();
+  const agreesTo = useRegrouping();
   const [opened] = useState({ name: group?.name ?? '', memberIds: group?.memberIds ?? [] });
   const { control, handleSubmit, formState } = useForm<GroupFormValues>({
     resolver: zodResolver(groupForm),
@@ -46,18 +46,9 @@ export function useGroupForm({ group, onSaved, onCancel }: GroupFormOptions): Gr
 
   async function store({ name, memberIds }: GroupFormValues): Promise<void> {
     const content = { name, memberIds: merged(memberIds) };
-    const groupsById = group
-      ? replacing(directory.groupsById, group.id, content)
-      : directory.groupsById;
-    const message = effectOnWaiting(memories, directory, { ...directory, groupsById });
     const agreed =
-      !message ||
-      (await confirm({
-        title: 'This changes what is waiting',
-        message,
-        confirmLabel: 'Save changes',
-        cancelLabel: 'Keep editing',
-      }));
+      !group ||
+      (await agreesTo({ groupsById: replacing(directory.groupsById, group.id, content) }));
     if (!agreed || saved.current) return;
     saved.current = true;
     onSaved(outbox.saveGroup({ ...content, id: group?.id }));

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useRef, useState } from 'react';
-import { useForm, useWatch, type Control } from 'react-hook-form';
-import { effectOnWaiting, replacing } from '@domain/contacts/effects';
+import { useRef, useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { replacing } from '@domain/contacts/effects';
 import {
   personForm,
   personFormValues,
@@ -11,9 +11,9 @@ import {
 import type { Group } from '@domain/records/person';
 import { deviceCountry } from '@/components/phone/deviceCountry';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
-import { useMemories } from '@/data/memories/useMemories';
 import { useDirectory } from '@/data/people/useDirectory';
 import { useOutbox } from '@/data/session/session';
+import { useRegrouping } from './useRegrouping';
 
 const UNSAVED_ID = '';
 
@@ -22,8 +22,6 @@ export type PersonControl = Control<PersonFormValues, unknown, PersonFormResult>
 interface PersonForm {
   control: PersonControl;
   focus: (field: keyof PersonFormValues) => void;
-  /** What the groups ticked or unticked here mean for waiting memories. */
-  effect: string | null;
   save: () => void;
 }
 
@@ -48,7 +46,7 @@ export function usePersonForm(
 ): PersonForm {
   const outbox = useOutbox();
   const directory = useDirectory();
-  const memories = useMemories();
+  const agreesTo = useRegrouping();
   const id = personId ?? UNSAVED_ID;
   const [opened] = useState(() => {
     const groups = directory.groups.filter(({ memberIds }) => memberIds.includes(id));
@@ -68,17 +66,14 @@ export function usePersonForm(
   });
   const allowLeaving = useLeaveGuard(formState.isDirty);
   const saved = useRef(false);
-  const groupIds = useWatch({ control, name: 'groupIds' });
 
-  const effect = useMemo(() => {
+  async function store({ person, groupIds: chosen }: PersonFormResult): Promise<void> {
     const groupsById = new Map(directory.groupsById);
-    for (const group of regrouped(directory.groups, id, opened.groupIds, groupIds))
+    for (const group of regrouped(directory.groups, id, opened.groupIds, chosen))
       groupsById.set(group.id, group);
-    const peopleById = replacing(directory.peopleById, id, { id, name: opened.name || 'They' });
-    return effectOnWaiting(memories, directory, { peopleById, groupsById });
-  }, [directory, memories, id, opened, groupIds]);
+    const peopleById = replacing(directory.peopleById, id, { id, name: person.name });
+    if (!(await agreesTo({ peopleById, groupsById }))) return;
 
-  function store({ person, groupIds: chosen }: PersonFormResult): void {
     // A double tap would otherwise add them twice.
     if (saved.current) return;
     saved.current = true;
@@ -90,5 +85,5 @@ export function usePersonForm(
     onSaved(savedId);
   }
 
-  return { control, focus: setFocus, effect, save: () => void handleSubmit(store)() };
+  return { control, focus: setFocus, save: () => void handleSubmit(store)() };
 }

@@ -62,8 +62,8 @@ export function ImportContactsScreen({ navigation }: ScreenProps<'ImportContacts
       ) : book.access === 'denied' ? (
         <EmptyState
           icon="lock-closed-outline"
-          title="Contacts are turned off"
-          message="Tillthen is not allowed to see your address book. You can add people by hand, or allow it in your phone’s settings."
+          title="No access to contacts"
+          message="Tillthen may not see your address book. Add people by hand, or allow it in your phone’s settings."
           action={addByHand}
           secondaryAction={{ label: 'Open settings', onPress: () => void system.openSettings() }}
         />
@@ -72,7 +72,7 @@ export function ImportContactsScreen({ navigation }: ScreenProps<'ImportContacts
           icon="book-outline"
           title="Choose from your"
           accent="contacts"
-          message="To save you typing, your phone will ask to show Tillthen your address book. Only the name, email, number and birthday of those you choose leave the phone, and nobody is told."
+          message="To save you typing, Tillthen will ask to see your address book. Only those you choose leave the phone, and nobody is told."
           action={{ label: 'Continue', onPress: ask, busy }}
           secondaryAction={addByHand}
         />

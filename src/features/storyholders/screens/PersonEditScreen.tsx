@@ -12,7 +12,7 @@ import { usePersonForm } from '../hooks/usePersonForm';
 
 export function PersonEditScreen({ navigation, route }: ScreenProps<'PersonEdit'>): ReactElement {
   const { personId, addTo } = route.params ?? {};
-  const { control, focus, effect, save } = usePersonForm(personId, (addedPersonId) => {
+  const { control, focus, save } = usePersonForm(personId, (addedPersonId) => {
     if (addTo) navigation.dispatch(StackActions.popTo(addTo, { addedPersonId }, { merge: true }));
     else navigation.goBack();
   });
@@ -26,7 +26,7 @@ export function PersonEditScreen({ navigation, route }: ScreenProps<'PersonEdit'
       contentStyle={styles.form}
     >
       <PersonFields control={control} focus={focus} personId={personId} />
-      <GroupChoice control={control} effect={effect} personId={personId} />
+      <GroupChoice control={control} personId={personId} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
@@ -11,9 +11,12 @@ import { GroupList } from '../components/GroupList';
 import { PeopleList } from '../components/PeopleList';
 import { useStoryholders } from '../hooks/useStoryholders';
 
+const ROOM_FOR_ICON = 375;
+
 export function StoryholdersScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { tab, setTab, query, search, people, groups, tallies } = useStoryholders();
+  const roomy = useWindowDimensions().width >= ROOM_FOR_ICON;
   const clear = (): void => search('');
   const actions = (
     <>
@@ -25,7 +28,7 @@ export function StoryholdersScreen(): ReactElement {
       />
       <Button
         label="Add"
-        icon="add"
+        icon={roomy ? 'add' : undefined}
         size="small"
         onPress={() => navigation.navigate('PersonEdit')}
       />
