@@ -15,6 +15,8 @@ export const accountSchema = z.object({
   quotaDay: z.number().default(0),
   messagesSent: z.number().default(0),
   textsSent: z.number().default(0),
+  /** Whether anyone ever stopped this owner's messages. Until then, sending looks for no stops. */
+  everStopped: z.boolean().default(false),
   /** When the latest exports were asked for. */
   recentExports: z.array(z.number()).default([]),
 });

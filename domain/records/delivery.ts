@@ -71,6 +71,8 @@ export const stopSchema = z.object({
   ...owned,
   address: z.string(),
   stoppedAt: instant.default(0),
+  /** When the address was sent a link that can undo it. */
+  undoSentAt: maybe(instant),
 });
 
 /** What a stop link stands for. The owner can never read one. */

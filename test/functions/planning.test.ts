@@ -148,7 +148,10 @@ describe('a memory whose file is still on its way', () => {
     await (ahead ? draft.schedule(ahead) : draft.sendNow());
     await sweepAfter(h, DAY);
     expect(await draft.saved()).toMatchObject({ status: 'scheduled', sendsOnArrival: !ahead });
-    expect(h.inbox.mails).toEqual([]);
+    await sweepAfter(h, 40 * DAY);
+    await sweepAfter(h, DAY);
+    const asked = { to: draft.owner.email, subject: 'Your memory is still on your phone' };
+    expect(h.inbox.mails.splice(0)).toMatchObject([asked]);
 
     await h.update('memories', draft.memory.id, { mediaKey: `${draft.owner.id}/a/file.m4a` });
     await Promise.all([twice(() => mediaArrived(h.deps, draft.memory.id)), h.sweep()]);

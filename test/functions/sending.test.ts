@@ -166,13 +166,17 @@ test('a malformed record, or one that names another owner’s file, holds up nob
     [1, 2, 3, 4, 5].map(() => draftForAda(h, { memory: due })),
   );
   await h.deps.db.doc(`people/${broken.ada.id}`).update({ name: 7 });
+  const jonas = await h.person(broken.owner.id);
+  await h.update('memories', broken.memory.id, { personIds: [broken.ada.id, jonas.id] });
   const mediaKey = `${broken.owner.id}/a/file.m4a`;
   await h.update('memories', foreign.memory.id, { kind: 'audio', mediaKey });
 
   await h.sweep();
   expect(h.inbox.mails.map(({ to }) => to).sort()).toEqual(
-    sound.map(({ ada }) => ada.email).sort(),
+    [jonas.email, ...sound.map(({ ada }) => ada.email)].sort(),
   );
+  h.logs.length = 0;
+  await h.sweep();
   expect(errorsOf(h)).toEqual(['dispatch.failed', 'dispatch.failed']);
 
   await h.update('people', broken.ada.id, { name: 'Ada' });

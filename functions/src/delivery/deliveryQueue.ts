@@ -55,6 +55,7 @@ export const deliveryQueue: Queue<'deliveries'> = {
     // The push did arrive, so a follow-up that cannot be made is no failure.
     if (followsPush && (!routeTo(sendersOf(work.deps), to) || (await isStopped(work, ownerId, to))))
       return null;
+    if (followsPush && delivery.channel === 'push') work.update('deliveries', id, { attempts: 0 });
 
     const expiresAt = sender.defaultLinkDays ? work.now + sender.defaultLinkDays * DAY : null;
     work.update('deliveries', id, { expiresAt });

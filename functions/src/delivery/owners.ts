@@ -1,15 +1,23 @@
 import type { CollectionName, RecordOf } from '@domain/collections';
 import { limits } from '@domain/limits';
 import { audienceIds, SELF_ID, selfAsPerson, type Audience } from '@domain/recipients';
+import type { Account } from '@domain/records/account';
 import type { Person } from '@domain/records/person';
 import { userSchema, type User } from '@domain/records/user';
 import { Refusal } from '@domain/refusal';
+import { ZodError } from 'zod';
 import type { Deps } from '../lib/deps';
 import type { Work } from './dispatch/work';
 
 export async function isLive(work: Work, ownerId: string): Promise<boolean> {
   const account = await work.read('accounts', ownerId);
   return !account || account.deletedAt === null;
+}
+
+/** For an account that was read as live. It also keeps the work from committing past a deletion. */
+export function changeAccount(work: Work, ownerId: string, fields: Partial<Account>): void {
+  if (work.latest('accounts', ownerId)) work.update('accounts', ownerId, fields);
+  else work.create('accounts', ownerId, fields);
 }
 
 export async function profileOf(work: Work, ownerId: string): Promise<User> {
@@ -65,6 +73,12 @@ export async function personOf(
   return selfAsPerson({ uid: ownerId, name: profile.displayName || 'you', email });
 }
 
+/** A person whose record cannot be read stays a recipient, and only their own message waits. */
+export function keepIfMalformed(error: unknown): true {
+  if (error instanceof ZodError) return true;
+  throw error;
+}
+
 /** The ids of those who were chosen, directly or through a group, and still exist. */
 export async function recipientsOf(
   work: Work,
@@ -77,7 +91,9 @@ export async function recipientsOf(
   const groups = new Map(found.flatMap((group) => (group ? [[group.id, group] as const] : [])));
   const ids = audienceIds(audience, groups);
   const exists = await Promise.all(
-    ids.map(async (id) => id === SELF_ID || readOwn(work, ownerId, 'people', id)),
+    ids.map(
+      async (id) => id === SELF_ID || readOwn(work, ownerId, 'people', id).catch(keepIfMalformed),
+    ),
   );
   return ids.filter((_, index) => exists[index]);
 }

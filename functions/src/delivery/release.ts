@@ -6,9 +6,9 @@ import { derivedId } from './derivedId';
 import { claim } from './dispatch/claim';
 import type { Work } from './dispatch/work';
 import { deliveryQueue } from './deliveryQueue';
-import { lateWords, nobodyLeftWords, tooManyWords } from './messages/noticeWords';
+import { lateWords, nobodyLeftWords, noFileWords, tooManyWords } from './messages/noticeWords';
 import { notify } from './notices';
-import { isLive, profileOf, recipientsOf } from './owners';
+import { isLive, keepIfMalformed, profileOf, recipientsOf } from './owners';
 
 const NOT_WAITING = { sendsOnArrival: false, missedItsTime: false, remindAt: null };
 
@@ -26,13 +26,20 @@ export function cancel(work: Work, memoryId: string): void {
   work.update('memories', memoryId, { ...NOT_WAITING, status: 'cancelled', sendAt: null });
 }
 
-/** Notes that a memory's file was not there at its time. "Now" has no time to miss. */
-export function noteMissedTime(work: Work, memory: Memory): void {
-  if (isDue(memory, work.now) && !memory.sendsOnArrival && !memory.missedItsTime)
-    work.update('memories', memory.id, { missedItsTime: true });
+/** Notes that a file was not there at its memory's time, and says whether that is news. */
+export function noteMissedTime(work: Work, memory: Memory): boolean {
+  if (!isDue(memory, work.now) || memory.sendsOnArrival || memory.missedItsTime) return false;
+  work.update('memories', memory.id, { missedItsTime: true });
+  return true;
 }
 
-function deliver(work: Work, memory: Memory, personId: string): Promise<void> {
+/** Only the phone that holds the file can get a memory that is due on its way. */
+export function askForFile(work: Work, memory: Memory): Promise<void> {
+  const { id, ownerId, sendAt } = memory;
+  return notify(work, { ownerId, key: `noFile/${id}/${sendAt}`, ...noFileWords(memory) });
+}
+
+async function deliver(work: Work, memory: Memory, personId: string): Promise<void> {
   const id = derivedId(memory.id, personId);
   const waitedForFile = memory.sendsOnArrival || memory.missedItsTime;
   work.create('deliveries', id, {
@@ -46,7 +53,7 @@ function deliver(work: Work, memory: Memory, personId: string): Promise<void> {
     channel: new Map(Object.entries(memory.channels)).get(personId) ?? 'push',
     nextAttemptAt: waitedForFile ? work.now : memory.sendAt,
   });
-  return claim(work, deliveryQueue, id);
+  await claim(work, deliveryQueue, id).catch(keepIfMalformed);
 }
 
 /**
@@ -56,7 +63,10 @@ function deliver(work: Work, memory: Memory, personId: string): Promise<void> {
 export async function release(work: Work, memoryId: string): Promise<void> {
   const memory = await work.read('memories', memoryId);
   if (!memory || !isDue(memory, work.now)) return;
-  if (!isWhole(memory)) return noteMissedTime(work, memory);
+  if (!isWhole(memory)) {
+    if (noteMissedTime(work, memory)) await askForFile(work, memory);
+    return;
+  }
   checkMediaIsOwn(memory);
 
   const { ownerId } = memory;

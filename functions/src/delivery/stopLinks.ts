@@ -17,19 +17,17 @@ export function stopId(ownerId: string, address: string): string {
 }
 
 export async function isStopped(work: Work, ownerId: string, person: Reachable): Promise<boolean> {
+  if (!(await work.read('accounts', ownerId))?.everStopped) return false;
   const stops = await Promise.all(
     stopAddresses(person).map((address) => work.read('stops', stopId(ownerId, address))),
   );
   return stops.some(Boolean);
 }
 
-/** The address's own stop link. It is the same in every message, and outlives them all. */
-export async function stopUrlFor(work: Work, ownerId: string, address: string): Promise<string> {
-  const id = stopId(ownerId, address);
-  await work.read('stopLinks', id);
-  const known = work.latest('stopLinks', id);
-  const token = known?.token ?? newToken();
-  if (!known) work.create('stopLinks', id, { ownerId, address, token, secret: true });
+/** A stop link that only the holder of the address ever sees, and that outlives its message. */
+export function newStopUrl(work: Work, ownerId: string, address: string): string {
+  const token = newToken();
+  work.create('stopLinks', derivedId(token), { ownerId, address, token, secret: true });
   return linkTo(work.deps.settings.pagesUrl, 'stop', token);
 }
 

@@ -1,13 +1,14 @@
 import type { RecordOf } from '@domain/collections';
 import type { Deps } from '../lib/deps';
 import { liveAccount } from '../lib/liveAccount';
-import { find, read, refOf, stored } from '../lib/records';
+import { find, read } from '../lib/records';
 import { looksLikeToken } from '../lib/tokens';
 import { commitAndSend } from './dispatch/courier';
+import { atomically } from './dispatch/work';
 import { undoStopWords } from './messages/noticeWords';
 import { notify } from './notices';
-import { profileOf } from './owners';
-import { retiredLink, stopId, stopUrlFor } from './stopLinks';
+import { changeAccount, isLive, profileOf } from './owners';
+import { newStopUrl, retiredLink, stopId } from './stopLinks';
 
 export interface StopState {
   ownerId: string;
@@ -43,15 +44,16 @@ export async function readStop(deps: Deps, token: string): Promise<StopState | n
 /** Once for each stop, so that it cannot be used to pester. */
 function sendUndoLink(deps: Deps, { ownerId, address }: StopState): Promise<null> {
   return commitAndSend(deps, async (work) => {
-    const [stop, sender, url] = await Promise.all([
+    const [stop, sender] = await Promise.all([
       work.read('stops', stopId(ownerId, address)),
       profileOf(work, ownerId),
-      stopUrlFor(work, ownerId, address),
     ]);
-    if (!stop) return;
+    if (!stop || stop.undoSentAt !== null) return;
+    work.update('stops', stop.id, { undoSentAt: work.now });
+    const url = newStopUrl(work, ownerId, address);
     await notify(work, {
       ownerId,
-      key: `undoStop/${stop.id}/${stop.stoppedAt}`,
+      key: `undoStop/${url}`,
       to: { channel: address.includes('@') ? 'email' : 'sms', address, despiteStop: true },
       ...undoStopWords(sender, url),
     });
@@ -71,12 +73,13 @@ export async function setStopped(
     return state;
   }
   const { ownerId, address } = state;
-  const ref = refOf(deps, 'stops', stopId(ownerId, address));
-  const stop = { ownerId, address: address.toLowerCase(), stoppedAt: deps.clock() };
-  return deps.db.runTransaction(async (tx) => {
-    if (!(await liveAccount(deps, ownerId, tx))) return null;
-    if (stopped) tx.set(ref, stored('stops', stop));
-    else tx.delete(ref);
-    return { ...state, stopped };
+  const id = stopId(ownerId, address);
+  await atomically(deps, async (work) => {
+    const [live, stop] = await Promise.all([isLive(work, ownerId), work.read('stops', id)]);
+    if (!stopped) return work.remove('stops', id);
+    if (!live || stop) return;
+    work.create('stops', id, { ownerId, address: address.toLowerCase(), stoppedAt: work.now });
+    changeAccount(work, ownerId, { everStopped: true });
   });
+  return { ...state, stopped };
 }

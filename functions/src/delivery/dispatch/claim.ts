@@ -1,7 +1,7 @@
 import { MINUTE } from '@domain/limits';
 import { randomUUID } from 'node:crypto';
 import { isLive } from '../owners';
-import { isStopped, stopUrlFor } from '../stopLinks';
+import { isStopped, newStopUrl } from '../stopLinks';
 import type { Queue } from './queue';
 import { nextQuotaDay, spendQuota } from './quota';
 import { routeTo, sendersOf, withoutPush } from './routes';
@@ -33,11 +33,8 @@ export async function claim(work: Work, queue: Queue, id: string): Promise<void>
   const last = fallback ?? route;
   work.update(queue.name, id, { channel: route.channel, address: route.address });
 
-  const [stopped, stopUrl] = await Promise.all([
-    stoppable && isStopped(work, ownerId, to),
-    stoppable && last.channel === 'email' ? stopUrlFor(work, ownerId, last.target) : null,
-  ]);
-  if (stopped) return giveUp(work, queue, record, 'stopped');
+  if (stoppable && (await isStopped(work, ownerId, to)))
+    return giveUp(work, queue, record, 'stopped');
 
   const isRetry = (record.attempts > 0 || record.lease) && record.channel === route.channel;
   if (limited && !isRetry && !spendQuota(work, ownerId, last.channel)) {
@@ -62,6 +59,6 @@ export async function claim(work: Work, queue: Queue, id: string): Promise<void>
     route,
     fallback,
     message,
-    stopUrl,
+    stopUrl: stoppable && last.channel === 'email' ? newStopUrl(work, ownerId, last.target) : null,
   });
 }

@@ -1,4 +1,5 @@
 import { MINUTE } from '@domain/limits';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Deps } from '../../lib/deps';
 import { isLive } from '../owners';
 import { LEASE_MS } from './claim';
@@ -11,10 +12,13 @@ import { atomically, Work } from './work';
 /** Leaves time for the slowest send and for recording it before the lease ends. */
 const START_WITHIN_MS = LEASE_MS - 2 * MINUTE;
 /** A claim that has waited longer is checked against its record before it leaves. */
-const FRESH_MS = 5_000;
+const FRESH_MS = 10_000;
 /** Leaves time for the slowest send before a call times out. */
 const CALL_BUDGET_MS = 45_000;
-const OUTCOMES_PER_COMMIT = 200;
+const OUTCOMES_PER_COMMIT = 400;
+const BACKLOG = 300;
+const PAUSE_MS = 200;
+const MOVING_PER_PAUSE = 4;
 
 type Change<T> = (work: Work, item: T) => Promise<void>;
 
@@ -62,15 +66,19 @@ export class Courier {
     }
   }
 
-  /** Resolves once every message now under way has been tried. */
-  tried(): Promise<unknown> {
-    return Promise.all(this.sending);
+  /** Waits for a backlog to drain while it is moving. One that is stuck must hold up nothing. */
+  async catchUp(): Promise<void> {
+    let before = Infinity;
+    while (this.sending.size > BACKLOG && before - this.sending.size >= MOVING_PER_PAUSE) {
+      before = this.sending.size;
+      await sleep(PAUSE_MS);
+    }
   }
 
   /** Resolves once nothing is left to send or to record. */
   async finish(): Promise<void> {
     while (this.sending.size > 0 || this.recording)
-      await Promise.all([this.tried(), this.recording]);
+      await Promise.all([...this.sending, this.recording]);
   }
 
   private async send(claim: Claim): Promise<void> {
@@ -95,9 +103,11 @@ export class Courier {
     return checks.every((check) => check.status === 'fulfilled' && check.value);
   }
 
-  /** Outcomes that come in during one commit share the next. */
+  /** Outcomes that come in within a moment of each other share a commit. */
   private async record(): Promise<void> {
     while (this.outcomes.length > 0) {
+      if (this.outcomes.length < OUTCOMES_PER_COMMIT)
+        await Promise.race([Promise.all(this.sending), sleep(PAUSE_MS)]);
       await this.commitEach(this.outcomes.splice(0, OUTCOMES_PER_COMMIT), (work, item) =>
         settle(work, item.claim, item.outcome),
       );

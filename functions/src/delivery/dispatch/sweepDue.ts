@@ -1,6 +1,5 @@
 import { MINUTE } from '@domain/limits';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Chore } from '../../lib/area';
 import type { Deps } from '../../lib/deps';
 import { due } from '../../lib/records';
@@ -12,8 +11,6 @@ import type { Work } from './work';
 /** Leaves time for the slowest send before the scheduled Function times out. */
 const SWEEP_BUDGET_MS = 7 * MINUTE;
 const BEHIND_MS = 5 * MINUTE;
-/** How long slow sends may put off the next batch. */
-const PATIENCE_MS = 1_000;
 const PAGE = 2_000;
 const BATCH = 100;
 
@@ -46,9 +43,8 @@ export function sweepDue(round: Round): Chore {
     try {
       for await (const batch of batches(deps, now, round)) {
         if (courier.outOfTime) break;
-        const earlier = courier.tried();
         await courier.commitEach(batch, (work, { id }) => round.each(work, id));
-        await Promise.race([earlier, sleep(PATIENCE_MS, null, { ref: false })]);
+        await courier.catchUp();
       }
     } finally {
       await courier.finish();

@@ -59,6 +59,13 @@ export function lateWords(memory: Dated, owner: Zoned): Words {
   };
 }
 
+export function noFileWords({ title }: Titled): Words {
+  return {
+    title: 'Your memory is still on your phone',
+    body: `“${title}” is due, but has not finished uploading.\n\nOpen Tillthen on the phone that you made it with, while it is online. It will go as soon as it arrives.`,
+  };
+}
+
 export function nobodyLeftWords({ title }: Titled): Words {
   return {
     title: 'Your memory had nobody to go to',
