@@ -1,9 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/lib/tokens';
-
-const NOT_ANCHORED = { disabled: true };
+import { List } from './List';
 
 interface RowListProps<T> extends Pick<
   FlashListProps<T>,
@@ -30,15 +29,7 @@ export function RowList<T>({ query, empty, ...list }: RowListProps<T>): ReactEle
       </ScrollView>
     );
   }
-  return (
-    <FlashList
-      {...list}
-      ref={ref}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NOT_ANCHORED}
-      contentContainerStyle={styles.rows}
-    />
-  );
+  return <List {...list} ref={ref} contentContainerStyle={styles.rows} />;
 }
 
 const styles = StyleSheet.create({

@@ -96,6 +96,36 @@ test('a child is added offline with a grown-up’s address, and found by search'
   await expect.poll(() => admin.all('people', { ownerId: owner.id })).toHaveLength(2);
 });
 
+test('a person whom the server refuses is kept, marked, and can be saved again', async ({
+  page,
+  admin,
+  owner,
+  signIn,
+  consoleErrors,
+}) => {
+  consoleErrors.allow(/403/);
+  await signIn();
+  await openTab(page, 'Storyholders');
+  await page.route(/documents:commit/, (route) =>
+    route.fulfill({
+      status: 403,
+      json: { error: { status: 'PERMISSION_DENIED', message: 'Refused' } },
+    }),
+  );
+  await button(page, 'Add').click();
+  await textbox(page, 'Name').fill('Ada Lind');
+  await textbox(page, 'Email').fill('ada@example.com');
+  await button(page, 'Save').click();
+  await expect(row(page, 'Ada Lind')).toContainText('Not saved to your account');
+
+  await page.unroute(/documents:commit/);
+  await row(page, 'Ada Lind').click();
+  await button(page, 'Check it').click();
+  await button(page, 'Save').click();
+  await expect.poll(() => admin.all('people', { ownerId: owner.id })).toHaveLength(1);
+  await expect(shown(page, 'Not saved to your account')).toBeHidden();
+});
+
 test('a profile shows what is shared, waiting and stopped, and starts a memory for them', async ({
   page,
   admin,
@@ -110,6 +140,8 @@ test('a profile shows what is shared, waiting and stopped, and starts a memory f
     milestoneLabel: 'Wedding day',
     personIds: [ada.id],
   });
+  const groupIds = [(await admin.group(owner.id)).id];
+  await admin.memory(owner.id, { title: 'Midsummer', status: 'held', groupIds });
   await admin.add('stops', { ownerId: owner.id, address: ada.email });
   await signIn();
   await openTab(page, 'Storyholders');
@@ -123,7 +155,10 @@ test('a profile shows what is shared, waiting and stopped, and starts a memory f
 
   await button(page, 'Edit').click();
   await textbox(page, 'Relationship').fill('Daughter');
+  await page.getByRole('checkbox', { name: 'Family' }).click();
   await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('Ada Lind will also get “Midsummer”.');
+  await answer(page, 'This changes what is waiting', 'Save changes');
   await expect
     .poll(() => admin.get('people', ada.id))
     .toEqual({ ...ada, relationship: 'Daughter', updatedAt: expect.any(Number) });

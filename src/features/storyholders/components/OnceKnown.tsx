@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { Skeleton } from '@/components/Skeleton';
@@ -6,11 +6,11 @@ import { useSyncState } from '@/data/sync/useSyncState';
 
 interface OnceKnownProps {
   name: 'people' | 'groups' | 'memories';
-  children: ReactElement;
+  children?: ReactNode;
 }
 
 /** Holds back a claim that there is nothing until this phone has heard from the server. */
-export function OnceKnown({ name, children }: OnceKnownProps): ReactElement {
+export function OnceKnown({ name, children }: OnceKnownProps): ReactNode {
   const { state, retry } = useSyncState(name);
   if (state === 'ready') return children;
   if (state === 'loading') return <Skeleton />;

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionCells, type ActionCell } from '@/components/ActionCells';
+import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
@@ -59,12 +59,11 @@ export function Profile({
     ]);
   return (
     <Screen header={<TopBar onBack={navigation.goBack} />} scroll={false} padded={false}>
-      <FlashList
+      <List
         data={items}
         keyExtractor={({ key }) => key}
         getItemType={({ item }) => ('rows' in item ? 'label' : 'kind' in item ? 'memory' : 'row')}
         renderItem={({ item }) => <View style={styles.padded}>{itemOf(item.item, statusOf)}</View>}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <>
             <View style={[styles.padded, styles.head]}>

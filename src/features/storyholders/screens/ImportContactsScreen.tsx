@@ -6,19 +6,31 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TopBar } from '@/components/TopBar';
+import { useSyncState } from '@/data/sync/useSyncState';
 import type { ScreenProps } from '@/lib/routes';
 import { useServices } from '@/services/services';
 import { ContactPicker } from '../components/ContactPicker';
+import { OnceKnown } from '../components/OnceKnown';
 import { useAddressBook } from '../hooks/useAddressBook';
 import { useImport } from '../hooks/useImport';
 
 export function ImportContactsScreen({ navigation }: ScreenProps<'ImportContacts'>): ReactElement {
   const { system } = useServices();
   const { book, failed, busy, retry, ask, chooseMore } = useAddressBook();
+  const knowsPeople = useSyncState('people').state === 'ready';
   const importing = useImport(navigation.goBack);
   const { people, duplicates } = importing.plan;
   const header = <TopBar title="Import contacts" onClose={navigation.goBack} />;
   const addByHand = { label: 'Add by hand', onPress: () => navigation.replace('PersonEdit') };
+
+  // Duplicates cannot be told until this phone knows who is already saved.
+  if (!knowsPeople) {
+    return (
+      <Screen header={header}>
+        <OnceKnown name="people" />
+      </Screen>
+    );
+  }
 
   if (book?.access === 'granted' || book?.access === 'limited') {
     const footer = (
