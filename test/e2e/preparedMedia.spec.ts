@@ -18,7 +18,6 @@ test('a prepared recording shows its length, seeks and plays to its end in a bar
   admin,
   owner,
 }) => {
-  await page.goto(`${admin.store.origin}/ready`);
   for (const [index, name] of FILES.entries()) {
     const [folder, bytes] = [`${owner.id}/media/${index}/`, mediaFile(name)];
     await admin.putFile(receivedKey(folder), bytes);

@@ -59,7 +59,7 @@ export function blankStrays(boxes: readonly FileBox[], sampleStarts: readonly nu
     .map(({ start, end }) => ({ start, end, bytes: boxHeader('free', end - start - 8) }));
 }
 
-/** Blanks the gaps between samples, where a recorder leaves the early indexes that it wrote in case of a crash. */
+/** Blanks the gaps between samples, where a recorder leaves the indexes that it wrote on the way. */
 export function blankGaps(boxes: readonly FileBox[], tracks: readonly Track[]): Patch[] {
   const inUse = tracks
     .flatMap(
