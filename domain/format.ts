@@ -20,14 +20,16 @@ export function formatBytes(bytes: number): string {
   return `${size < 10 ? Number(size.toFixed(1)) : Math.round(size)} ${unit}`;
 }
 
+const LONG_DATE = { day: 'numeric', month: 'long', year: 'numeric' } as const;
+// Making a formatter costs far more than using one. The device's is not kept: its zone can change.
+const longDateByZone = new Map<string | undefined, Intl.DateTimeFormat>();
+
 /** "7 January 2027", in the given zone or else the device's. */
 export function formatLongDate(at: number, timeZone?: string): string {
-  return new Date(at).toLocaleDateString('en-GB', {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-    timeZone,
-  });
+  const formatter =
+    longDateByZone.get(timeZone) ?? new Intl.DateTimeFormat('en-GB', { ...LONG_DATE, timeZone });
+  if (timeZone) longDateByZone.set(timeZone, formatter);
+  return formatter.format(at);
 }
 
 export const kindLabels: Record<MemoryKind, string> = {
