@@ -21,4 +21,10 @@ export async function startBackend(stack: Stack, { keepData = false } = {}): Pro
       show: /./,
     }),
   ]);
+  // The emulator starts a Function's process at its first request, which takes seconds.
+  await Promise.all(
+    ['api', 'mediaApi', 'pages'].map((name) =>
+      fetch(stack.functionUrl(name), { method: 'OPTIONS' }),
+    ),
+  );
 }

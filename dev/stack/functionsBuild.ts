@@ -9,6 +9,8 @@ import { ROOT, type Stack } from './stack';
 const SOURCES = ['functions/src', 'domain', 'dev', 'scripts'];
 const POLL_MS = 2_000;
 
+let builtFrom = '';
+
 function filesUnder(folder: string): string[] {
   return readdirSync(folder, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
@@ -27,6 +29,7 @@ function sourceStamp(): string {
  * a build that succeeded, and only the files that differ.
  */
 export async function buildDevFunctions(stack: Stack): Promise<boolean> {
+  builtFrom = sourceStamp();
   const staging = path.join(stack.buildFolder, 'staging');
   if (!(await run(script('scripts/buildFunctions.ts', 'dev/functions/index.ts', staging)))) {
     return false;
@@ -44,12 +47,13 @@ export async function buildDevFunctions(stack: Stack): Promise<boolean> {
 }
 
 export async function rebuildOnChange(stack: Stack): Promise<never> {
-  for (let built = ''; ; await sleep(POLL_MS)) {
-    const stamp = sourceStamp();
-    if (stamp === built) continue;
-    const worked = await buildDevFunctions(stack);
-    if (!worked) console.log('[functions] The build failed, so the last good one keeps running.');
-    else if (built) console.log(`[functions] Rebuilt at ${new Date().toLocaleTimeString()}.`);
-    built = stamp;
+  for (;;) {
+    await sleep(POLL_MS);
+    if (sourceStamp() === builtFrom) continue;
+    console.log(
+      (await buildDevFunctions(stack))
+        ? `[functions] Rebuilt at ${new Date().toLocaleTimeString()}.`
+        : '[functions] Not rebuilt: the last good build stays.',
+    );
   }
 }
