@@ -12,7 +12,8 @@ const DEFLATE_FROM = 4096;
 export interface ZipEntry {
   path: string;
   at: number;
-  body: string | AsyncIterable<Uint8Array>;
+  /** A text, a long text in pieces, or a file's bytes. */
+  body: string | Generator<string> | AsyncIterable<Uint8Array>;
 }
 
 export interface ZipOrder {
@@ -35,7 +36,8 @@ export async function writeZip(order: ZipOrder): Promise<number> {
   async function append({ path, at, body }: ZipEntry): Promise<string> {
     const hash = createHash('sha256');
     async function* hashed(): AsyncGenerator<Uint8Array> {
-      for await (const chunk of typeof body === 'string' ? [Buffer.from(body)] : body) {
+      for await (const piece of typeof body === 'string' ? [body] : body) {
+        const chunk = typeof piece === 'string' ? Buffer.from(piece) : piece;
         hash.update(chunk);
         order.onBytes(chunk.length);
         yield chunk;
@@ -45,7 +47,8 @@ export async function writeZip(order: ZipOrder): Promise<number> {
     const source = Readable.from(hashed(), { objectMode: false });
     source.on('error', (error) => failed.abort(error));
     try {
-      const store = typeof body !== 'string' || body.length < DEFLATE_FROM;
+      const store =
+        typeof body === 'string' ? body.length < DEFLATE_FROM : Symbol.asyncIterator in body;
       zip.append(source, { name: `${order.folder}/${path}`, date: new Date(at), store });
       await once(zip, 'entry', { signal });
     } finally {

@@ -3,9 +3,11 @@ import { Page } from '../../../pages/components/Page';
 import type { Part } from '../part';
 import { Gallery } from './Gallery';
 import { Masthead } from './Masthead';
-import { MemorySheet } from './MemorySheet';
 import { People } from './People';
 import { Sparks } from './Sparks';
+
+/** Where the memories' sheets go in the rendered page. */
+export const SHEETS_PLACE = '<template></template>';
 
 interface ArchivePageProps {
   /** With its memories newest first. */
@@ -24,15 +26,7 @@ export function ArchivePage({ part, css, script }: ArchivePageProps): ReactEleme
         {part.sparks.length > 0 && <Sparks part={part} />}
         {part.people.length > 0 && <People people={part.people} />}
       </div>
-      {part.memories.map((shown, index, all) => (
-        <MemorySheet
-          key={shown.memory.id}
-          shown={shown}
-          part={part}
-          newerId={all[index - 1]?.memory.id}
-          olderId={all[index + 1]?.memory.id}
-        />
-      ))}
+      <template />
       <script dangerouslySetInnerHTML={{ __html: script }} />
     </Page>
   );

@@ -30,7 +30,7 @@ function Picture({ shown: { memory, paths } }: { shown: ShownMemory }): ReactEle
     return <q dir="auto">{cleanLine(shorten(memory.text ?? '', OPENING_WORDS))}</q>;
   if (memory.kind !== 'audio') return <Icon name={ICONS[memory.kind]} />;
   return (
-    <svg className="bars" viewBox="0 0 100 100" preserveAspectRatio="none">
+    <svg className="skyline" viewBox="0 0 100 100" preserveAspectRatio="none">
       <path
         d={barPaths(memory.waveform)
           .filter((_, bar) => bar % 2)

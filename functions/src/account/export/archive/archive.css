@@ -191,12 +191,12 @@
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 3;
 }
-.bars {
+.skyline {
   width: 74%;
   height: 36%;
   overflow: visible;
 }
-.bars path {
+.skyline path {
   stroke: currentColor;
   stroke-width: clamp(2.5px, 0.4vw, 4px);
   stroke-linecap: round;
@@ -305,6 +305,19 @@ img + .runtime {
 .sheet nav a:first-child {
   margin-inline-end: auto;
 }
+.sheet nav a:first-child::before {
+  display: inline-block;
+  width: 9px;
+  height: 9px;
+  margin: 0 8px 1px 2px;
+  border: solid;
+  border-width: 0 0 2px 2px;
+  content: '';
+  transform: rotate(45deg);
+}
+.sheet .caption bdi {
+  display: block;
+}
 .sheet .memory {
   margin: 0 auto;
   padding-top: clamp(24px, 7vh, 64px);
@@ -312,10 +325,11 @@ img + .runtime {
 .sheet .memory:not(.wide, .letter) {
   max-width: 30rem;
 }
+.sheet video,
 .sheet .picture {
   width: auto;
   max-width: 100%;
-  max-height: 86vh;
+  max-height: max(20rem, 100vh - 21rem);
   margin: 0 auto;
 }
 
