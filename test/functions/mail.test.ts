@@ -1,6 +1,8 @@
 import { cleanLine } from '@domain/text';
 import fc from 'fast-check';
+import type { AddressInfo } from 'node:net';
 
+import { startSmsStandIn } from '../../dev/messaging/smsStandIn';
 import { createSmsGateway } from '../../functions/src/delivery/smsGateway';
 import { createSmtpMailer } from '../../functions/src/delivery/smtpMailer';
 import { expect, linkIn, test } from '../support/harnessTest';
@@ -95,4 +97,25 @@ test('a silent mail server or gateway is given up on', async ({ h }) => {
   await expect(mailer.send(mail)).rejects.toMatchObject({ failure: 'unreachable' });
   await expect(gateway.send(PHONE, 'Hello')).rejects.toMatchObject({ name: 'TimeoutError' });
   mailer.close();
+});
+
+test('the gateway client and its stand-in agree on the request, and on the token', async ({
+  h,
+}) => {
+  const server = await startSmsStandIn({
+    host: '127.0.0.1',
+    port: 0,
+    smtpUrl: h.inbox.url,
+    token: 'right',
+  });
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const send = (token: string) =>
+    createSmsGateway({ url, token, from: 'Tillthen' }).send(PHONE, 'Hej Åsa');
+
+  await expect(send('mistyped')).rejects.toMatchObject({ failure: 'unreachable', code: 401 });
+  await send('right');
+  expect(h.inbox.mails).toMatchObject([
+    { to: `${PHONE}@sms.test`, text: expect.stringContaining('Hej Åsa') },
+  ]);
+  server.close();
 });
