@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '@/lib/theme';
 import { fonts, spacing } from '@/lib/tokens';
 import { Icon, type IconName } from './Icon';
@@ -15,23 +15,14 @@ export interface ActionCell {
   busy?: boolean;
 }
 
-const NARROWEST_CELL = 76;
-
 /** A row of actions between hairlines, from edge to edge. Large text wraps it to more rows. */
 export function ActionCells({ actions }: { actions: readonly ActionCell[] }): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const minWidth = `${Math.floor(99 / actions.length)}%` as const;
   return (
     <View style={styles.row}>
       {actions.map(({ icon, label, onPress, disabled, busy }, index) => (
-        <View
-          key={label}
-          style={[
-            styles.cell,
-            index > 0 && styles.divided,
-            { flexBasis: NARROWEST_CELL * fontScale },
-          ]}
-        >
+        <View key={label} style={[styles.cell, index > 0 && styles.divided, { minWidth }]}>
           <Touchable
             label={label}
             onPress={onPress}
@@ -60,6 +51,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: spacing.xs,
     minHeight: 68,
     paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
     outlineOffset: -2,
   },
   label: { fontFamily: fonts.medium },

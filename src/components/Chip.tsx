@@ -54,6 +54,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: sizes.touch,
     maxWidth: '100%',
     alignSelf: 'flex-start',
+    paddingVertical: spacing.xs,
     justifyContent: 'center',
     borderRadius: radii.pill,
     outlineOffset: -2,

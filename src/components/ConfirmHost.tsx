@@ -19,10 +19,15 @@ export function ConfirmHost(): ReactElement | null {
 
   useEffect(() => {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+    return () => {
+      const ids = useHosts.getState().ids.filter((other) => other !== id);
+      useHosts.setState({ ids });
+      // A question left open at sign-out must not greet the next account.
+      if (ids.length === 0) useAsking.getState().asking?.settle(false);
+    };
   }, [id]);
 
-  return newest && asking ? <ConfirmDialog key={asking.question.title} {...asking} /> : null;
+  return newest && asking ? <ConfirmDialog key={asking.id} {...asking} /> : null;
 }
 
 interface ConfirmDialogProps {

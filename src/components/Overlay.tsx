@@ -15,6 +15,9 @@ interface Layer {
   parent: string | null;
 }
 
+/** A modal that iOS never presented reports no dismissal, and must not block the next one. */
+const LONGEST_DISMISSAL_MS = 600;
+
 const ParentContext = createContext<string | null>(null);
 const useLayers = create<{ layers: Layer[] }>(() => ({ layers: [] }));
 
@@ -67,6 +70,10 @@ export function Overlay({
   useEffect(() => {
     if (visible) join({ id, parent });
     else if (joined && !reportsDismissal) finishNow();
+    else if (joined) {
+      const timer = setTimeout(finishNow, LONGEST_DISMISSAL_MS);
+      return () => clearTimeout(timer);
+    }
   }, [visible, joined, reportsDismissal, id, parent]);
   useEffect(() => () => leave(id), [id]);
 

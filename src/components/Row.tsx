@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { spoken } from '@/lib/announce';
 import { makeStyles } from '@/lib/theme';
-import { spacing } from '@/lib/tokens';
+import { radii, spacing } from '@/lib/tokens';
 import { useCramped } from '@/lib/useCramped';
 import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
@@ -61,6 +61,7 @@ export function Row({
           variant={leading ? 'rowTitle' : 'large'}
           tone={tone}
           numberOfLines={leading ? 2 : undefined}
+          style={styles.title}
         >
           {title}
         </Text>
@@ -108,7 +109,12 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: 14,
     minHeight: 48,
     paddingVertical: 11,
+    // Room for the focus ring.
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
   },
   words: { flex: 1 },
+  title: { textAlign: 'left' },
   value: { maxWidth: '30%', textAlign: 'right' },
 }));

@@ -66,7 +66,7 @@ export function Screen({
           {pinned && <KeyboardStickyView offset={{ opened: bottom }}>{pinned}</KeyboardStickyView>}
         </>
       ) : (
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
           <View style={[styles.fill, content]}>{children}</View>
           {pinned}
         </KeyboardAvoidingView>

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { ReduceMotion, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -36,17 +36,21 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The panel has no height until it is measured, and a list with no bound mounts every row.
+  const maxHeight = useWindowDimensions().height;
   const still = useReducedMotion();
   const sheet = useRef<BottomSheet>(null);
   const index = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: index.get() + 1 }));
+  // Not a button: keyboards and screen readers have the panel's own Close.
+  const closeOnTap = { onStartShouldSetResponder: () => true, onResponderRelease: () => onClose() };
 
   useEffect(() => {
     if (!visible) sheet.current?.close();
   }, [visible]);
 
   const content = (
-    <View style={[tall && styles.fill, { paddingBottom: insets.bottom + spacing.md }]}>
+    <View style={[tall && { flex: 1, maxHeight }, { paddingBottom: insets.bottom + spacing.md }]}>
       <View style={styles.head}>
         <Text variant="bar" heading={2} numberOfLines={3} style={styles.fill}>
           {title}
@@ -60,13 +64,10 @@ export function SheetPanel({
 
   return (
     <GestureHandlerRootView style={[styles.fill, !visible && styles.leaving]}>
-      <Animated.View
-        style={[styles.scrim, fade]}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
+      <Animated.View style={[styles.scrim, fade]} {...closeOnTap} />
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <View style={styles.stage} onAccessibilityEscape={onClose}>
+        <View style={styles.fill} onAccessibilityEscape={onClose}>
+          <View style={StyleSheet.absoluteFill} {...closeOnTap} />
           <BottomSheet
             ref={sheet}
             accessible={false}
@@ -120,9 +121,7 @@ const useStyles = makeStyles(({ colors }) => ({
     width: '100%',
     maxWidth: sizes.overlay,
     alignSelf: 'center',
-    pointerEvents: 'box-none',
   },
-  stage: { flex: 1, pointerEvents: 'box-none' },
   panel: {
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,

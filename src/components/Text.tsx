@@ -30,9 +30,20 @@ export function Text({
       maxFontSizeMultiplier={2}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={[styles[variant], { color: colors[tone] }, center && styles.center, style]}
+      style={[
+        styles.natural,
+        styles[variant],
+        { color: colors[tone] },
+        center && styles.center,
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...typography, center: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...typography,
+  // Paper would set all text left to right, an Arabic note too.
+  natural: { writingDirection: 'auto', textAlign: 'auto' },
+  center: { textAlign: 'center' },
+});

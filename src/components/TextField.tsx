@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import {
+  Platform,
   TextInput,
   View,
   type StyleProp,
@@ -13,6 +14,8 @@ import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 const COUNT_FROM = 0.8;
+// A phone grows a multiline field with its text; a browser has to be told.
+const GROWING: object = Platform.OS === 'web' ? { fieldSizing: 'content' } : {};
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -129,7 +132,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.ink,
   },
   plain: { paddingVertical: spacing.sm },
-  multiline: { textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top', ...GROWING },
   tall: { minHeight: 104 },
   focused: { borderColor: colors.ink },
   invalid: { borderColor: colors.danger },

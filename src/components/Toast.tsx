@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { announce } from '@/lib/announce';
+import { useReducedMotion } from '@/lib/motion';
 import { makeStyles } from '@/lib/theme';
-import { radii, shadows, sizes, spacing } from '@/lib/tokens';
+import { durations, radii, shadows, sizes, spacing } from '@/lib/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -43,7 +44,14 @@ const config: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={config} topOffset={insets.top + spacing.sm} />;
+  const still = useReducedMotion();
+  return (
+    <Toast
+      animationConfig={{ type: 'timing', duration: still ? 0 : durations.slide }}
+      config={config}
+      topOffset={insets.top + spacing.sm}
+    />
+  );
 }
 
 const useStyles = makeStyles(({ colors }) => ({

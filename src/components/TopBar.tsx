@@ -21,7 +21,14 @@ export function TopBar({ title, onBack, onClose, right }: TopBarProps): ReactEle
         {onClose && <IconButton icon="close" iconSize={24} label="Close" onPress={onClose} />}
       </View>
       {title ? (
-        <Text variant="bar" heading={1} center numberOfLines={2} style={styles.title}>
+        <Text
+          variant="bar"
+          heading={1}
+          center
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : null}

@@ -9,21 +9,25 @@ export interface Question {
 }
 
 interface Asking {
+  id: number;
   question: Question;
   settle: (confirmed: boolean) => void;
 }
 
 export const useAsking = create<{ asking: Asking | null }>(() => ({ asking: null }));
 
+let asked = 0;
+
 function confirm(question: Question): Promise<boolean> {
-  // A double tap asks twice. Only the first may go ahead.
-  if (useAsking.getState().asking) return Promise.resolve(false);
+  // A double tap asks twice, and only one of the two may go ahead.
+  useAsking.getState().asking?.settle(false);
+  const id = (asked += 1);
   return new Promise((resolve) => {
     function settle(confirmed: boolean): void {
-      useAsking.setState({ asking: null });
+      useAsking.setState(({ asking }) => ({ asking: asking?.id === id ? null : asking }));
       resolve(confirmed);
     }
-    useAsking.setState({ asking: { question, settle } });
+    useAsking.setState({ asking: { id, question, settle } });
   });
 }
 

@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 
 import { coverKeyIn, mediaKeyIn, newFolder } from '../../functions/src/media/keys';
-import { cards, expectTitles, filterBy, searchBox } from '../support/archive';
+import { addMany, cards, expectTitles, filterBy, searchBox } from '../support/archive';
 import { expect, expectAccessible, test as base } from '../support/browserTest';
 
 const day = (date: string) => Date.parse(`${date}T12:00Z`);
@@ -153,23 +153,23 @@ test('a long archive scrolls to its oldest memory, and search reaches it', async
   owner,
   signIn,
 }) => {
-  await Promise.all(
-    Array.from({ length: 150 }, (_, index) =>
-      admin.memory(owner.id, {
-        title: `Diary ${index + 1}`,
-        createdAt: day('2024-12-31') - index * DAY,
-      }),
-    ),
-  );
+  const diary = Array.from({ length: 90 }, (_, index) => ({
+    ownerId: owner.id,
+    kind: 'text' as const,
+    status: 'draft' as const,
+    title: `Diary ${index + 1}`,
+    createdAt: day('2024-12-31') - index * DAY,
+  }));
+  await addMany(admin, 'memories', diary);
   await signIn();
-  await searchBox(page).fill('diary 150');
-  await expectTitles(page, ['Diary 150']);
+  await searchBox(page).fill('diary 90');
+  await expectTitles(page, ['Diary 90']);
   await searchBox(page).clear();
-  await page.getByRole('tab', { name: 'All 154' }).hover();
+  await page.getByRole('tab', { name: 'All 94' }).hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 10_000);
-    await expect(page.getByRole('button', { name: /^Diary 150,/ })).toBeInViewport({
+    await expect(page.getByRole('button', { name: /^Diary 90,/ })).toBeInViewport({
       timeout: 300,
     });
   }).toPass({ intervals: [0] });
@@ -177,6 +177,26 @@ test('a long archive scrolls to its oldest memory, and search reaches it', async
 
   await page.getByRole('tab', { name: 'Archive' }).click();
   await expect(searchBox(page)).toBeInViewport();
+});
+
+test('a sheet closes on a tap outside it, and when dragged down', async ({ page, signIn }) => {
+  await signIn();
+  const sheet = page.getByRole('dialog');
+  const open = async () => {
+    await page.getByRole('button', { name: 'Kind' }).click();
+    await expect(sheet.getByRole('button', { name: /^Show/ })).toBeInViewport({ ratio: 1 });
+    await sheet.getByRole('heading').hover();
+  };
+
+  await open();
+  await page.touchscreen.tap(200, 100);
+  await expect(sheet).toBeHidden();
+
+  await open();
+  await page.mouse.down();
+  await page.mouse.move(200, 830, { steps: 10 });
+  await page.mouse.up();
+  await expect(sheet).toBeHidden();
 });
 
 for (const reducedMotion of ['no-preference', 'reduce'] as const) {

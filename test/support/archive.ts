@@ -1,4 +1,27 @@
+import { collections, type RecordOf } from '@domain/collections';
 import { expect, type Page } from '@playwright/test';
+
+import { refOf, stored } from '../../functions/src/lib/records';
+import type { Admin } from './admin';
+import { uniqueId } from './records';
+
+const BATCH = 250;
+
+/** The emulator takes hundreds of records far faster in batches than one by one. */
+export async function addMany<C extends 'memories' | 'people'>(
+  admin: Admin,
+  name: C,
+  records: Partial<RecordOf<C>>[],
+) {
+  for (let from = 0; from < records.length; from += BATCH) {
+    const batch = admin.db.batch();
+    for (const fields of records.slice(from, from + BATCH)) {
+      const record = collections[name].parse({ id: uniqueId(), ...fields }) as RecordOf<C>;
+      batch.set(refOf(admin, name, record.id), stored(name, record));
+    }
+    await batch.commit();
+  }
+}
 
 /** The cards or rows on screen. Each is named "title, kind, recipients · when, status". */
 export const cards = (page: Page) =>

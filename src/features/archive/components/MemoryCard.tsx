@@ -52,5 +52,5 @@ export const MemoryCard = memo(function MemoryCard({
 
 const styles = StyleSheet.create({
   card: { borderTopLeftRadius: radii.md, borderTopRightRadius: radii.md, outlineOffset: 2 },
-  title: { marginTop: spacing.sm },
+  title: { marginTop: spacing.sm, textAlign: 'left' },
 });
