@@ -21,5 +21,6 @@ export const system: System = {
     await setStringAsync(text);
   },
 
-  freeBytes: async () => Paths.availableDiskSpace,
+  // Whatever its type says, iOS gives null where it cannot tell.
+  freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
 };

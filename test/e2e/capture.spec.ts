@@ -10,6 +10,7 @@ import {
   recordVideo,
   secondsRecorded,
   startTake,
+  takePhoto,
   uploadFile,
 } from '../support/capture';
 import { answer, button, shown, textbox } from '../support/compose';
@@ -124,4 +125,36 @@ test('an oversized or empty file is refused, and another can be chosen', async (
   await expect
     .poll(() => admin.all('memories', { ownerId: owner.id }))
     .toMatchObject([{ kind: 'photo', fileName: 'photo.jpg', mimeType: 'image/jpeg' }]);
+});
+
+test('a draft is for the person that Capture was opened from', async ({ page, admin, owner }) => {
+  const ada = await admin.person(owner.id);
+  await page.getByRole('tab', { name: 'Storyholders' }).click();
+  await page.getByRole('button', { name: /^Ada Lind/ }).click();
+  await page
+    .getByRole('button', { name: /^Record/ })
+    .first()
+    .click();
+  await takePhoto(page);
+  await expect
+    .poll(() => admin.all('memories', { ownerId: owner.id }))
+    .toMatchObject([{ kind: 'photo', personIds: [ada.id] }]);
+});
+
+test('a letter that is left while too long is still whole at the next launch', async ({
+  page,
+  consoleErrors,
+}) => {
+  // The rules refuse it, so it stays on the phone.
+  consoleErrors.allow(/403.*documents:commit/);
+  const long = 'moon.'.repeat(10_001);
+  await openCapture(page, 'Write');
+  await textbox(page, 'Your words').fill(long);
+  await button(page, 'Close').click();
+  const card = page.getByRole('button', { name: /^Letter, / });
+  await card.waitFor();
+  await page.reload();
+  await card.click();
+  await button(page, 'Edit').click();
+  await expect(textbox(page, 'Your words')).toHaveValue(long);
 });

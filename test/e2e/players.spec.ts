@@ -1,3 +1,4 @@
+import { HOUR } from '@domain/limits';
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
@@ -103,4 +104,25 @@ test('a picture that cannot be shown is said, not left black', async ({ page, op
   // Some machines decode HEVC, so this file stands for it: it too opens with sound and no picture.
   await open('video', 'test/fixtures/capture/blind.mp4', 3);
   await expect(shown(page, 'cannot show the picture')).toBeVisible();
+});
+
+test('after a pause of two hours, a seek plays on from there', async ({ page, open }) => {
+  await open('video', MINUTE_LONG, 60);
+  const players = await watchPlayers(page);
+  await button(page, 'Play').click();
+  await expect.poll(() => position(page)).toBeGreaterThan(0);
+  await button(page, 'Pause').click();
+  await page.evaluate((later) => {
+    const { now } = Date;
+    Date.now = () => now() + later;
+  }, 2 * HOUR);
+  await slider(page).tap();
+  await button(page, 'Play').click();
+  await expect
+    .poll(() =>
+      players.evaluate(([latest, old]) =>
+        old && latest.played.length ? latest.played.start(0) : 0,
+      ),
+    )
+    .toBeCloseTo(30, -0.5);
 });

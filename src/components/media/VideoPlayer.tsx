@@ -32,8 +32,7 @@ export function VideoPlayer({
   const playback = usePlayback(getUri, durationSec);
   const viewRef = useRef<VideoView>(null);
   const [noPicture, setNoPicture] = useState(false);
-  const { uri, failed } = playback;
-  const begun = !failed && (playback.playing || playback.position > 0);
+  const { uri, failed, begun } = playback;
 
   return (
     <DarkSurface>

@@ -21,6 +21,8 @@ export interface Playback {
   uri: string | null;
   events: EngineEvents;
   playing: boolean;
+  /** It has been played, and has not yet reached its end. */
+  begun: boolean;
   failed: boolean;
   position: number;
   length: number;
@@ -33,6 +35,7 @@ export function usePlayback(getUri: GetUri, durationSec: number | null): Playbac
   const address = useAddress(getUri);
   const focused = useIsFocused();
   const [playing, setPlaying] = useState(false);
+  const [begun, setBegun] = useState(false);
   const [position, setPosition] = useState(0);
   const [measured, setMeasured] = useState(0);
   const engine = useRef<Engine | null>(null);
@@ -68,6 +71,7 @@ export function usePlayback(getUri: GetUri, durationSec: number | null): Playbac
       engine.current?.pause();
       engine.current?.seek(0);
       setPlaying(false);
+      setBegun(false);
       setPosition(0);
     },
     failed() {
@@ -84,6 +88,7 @@ export function usePlayback(getUri: GetUri, durationSec: number | null): Playbac
     uri: address.uri,
     events,
     playing: playing && !address.failed,
+    begun: (begun || playing) && !address.failed,
     failed: address.failed,
     position,
     // A browser's recording states no length, or only that of its first fragment.
@@ -91,6 +96,7 @@ export function usePlayback(getUri: GetUri, durationSec: number | null): Playbac
     toggle() {
       const play = !playing || address.failed;
       setPlaying(play);
+      setBegun(true);
       if (!play) engine.current?.pause();
       else if (address.failed || address.isOld()) renew();
       else engine.current?.play();

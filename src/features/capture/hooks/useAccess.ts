@@ -33,7 +33,7 @@ export function useAccess(purpose: Purpose): AccessState {
         for (const hardware of NEEDS[purpose]) {
           const { permission } = hardware === 'camera' ? camera : voice;
           let access = await permission.check().catch(() => 'undecided');
-          if (access === 'undecided' && mayPrompt) {
+          if (access !== 'granted' && mayPrompt) {
             access = await permission.request().catch(() => 'denied');
           }
           if (access !== 'granted') return setState(hardware);
