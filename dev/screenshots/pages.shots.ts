@@ -86,7 +86,7 @@ scene('ended links and stopping messages', async ({ page, admin, owner, shot }) 
 
 scene('responder page', async ({ page, admin, owner, shot }) => {
   await page.goto((await sentQuestion(admin, owner.id, { prompt: PROMPT })).url);
-  await shot('responder', { fullPage: true });
+  await shot('responder');
   await page.getByRole('button', { name: 'Send' }).click();
   await shot('responder-empty', { fullPage: true });
   await page.getByRole('button', { name: 'Record my voice' }).click();

@@ -1,4 +1,4 @@
-import { limits } from '@domain/limits';
+import { DAY, limits } from '@domain/limits';
 import { linkTo } from '@domain/links';
 import contentDisposition from 'content-disposition';
 import sharp from 'sharp';

@@ -3,32 +3,37 @@ import { onAny } from './dom';
 import { afresh, clearTrouble, explainTrouble } from './trouble';
 
 const STALE_MS = limits.signedUrlLifeMs / 2;
-const JUST_TRIED_MS = 10_000;
+const JUST_FAILED_MS = 10_000;
 const SILENCE_MS = 8_000;
+/** A pause this soon after a failure is the browser's doing, not the listener's. */
+const FORCED_PAUSE_MS = 200;
 
 /** A player holds on to its signed address, which expires. This fetches a new one, keeping the place. */
 export function keepPlaying(player: HTMLMediaElement): void {
   const source = player.src;
   let signedAt = Date.now();
+  let failedAt = 0;
   let everShown = player.readyState > 0;
-  let place: { at: number; playing: boolean } | null = null;
+  let wantsToPlay = false;
+  let place: number | null = null;
   let silence = 0;
 
   function renew(): void {
-    place ??= { at: player.currentTime, playing: !player.paused };
+    place ??= player.currentTime;
     signedAt = Date.now();
     player.src = afresh(source);
     // A failure arrives as the player's "error" event too.
-    if (place.playing) player.play().catch(() => undefined);
+    if (wantsToPlay) player.play().catch(() => undefined);
   }
 
   function recover(): void {
-    place ??= { at: player.currentTime, playing: !player.paused };
-    if (Date.now() - signedAt > JUST_TRIED_MS) renew();
-    else void explainTrouble(source, everShown, renew);
+    const again = Date.now() - failedAt < JUST_FAILED_MS;
+    failedAt = Date.now();
+    if (again || !everShown) void explainTrouble(source, everShown, renew);
+    else renew();
   }
 
-  // Chromium may answer a refused address by asking it again for minutes, with no error.
+  // A request can also hang, with no error to recover from.
   function watchForSilence(): void {
     clearTimeout(silence);
     silence = window.setTimeout(() => {
@@ -37,14 +42,17 @@ export function keepPlaying(player: HTMLMediaElement): void {
     }, SILENCE_MS);
   }
 
+  onAny(player, ['play', 'pause'], ({ type }) => {
+    if (type === 'play' || Date.now() - failedAt > FORCED_PAUSE_MS) wantsToPlay = type === 'play';
+  });
+  onAny(player, ['play', 'seeking', 'waiting'], () => Date.now() - signedAt > STALE_MS && renew());
   onAny(player, ['seeking', 'waiting', 'progress'], watchForSilence);
   player.addEventListener('loadedmetadata', () => {
-    if (place) player.currentTime = place.at;
+    if (place) player.currentTime = place;
     place = null;
     everShown = true;
     clearTrouble();
   });
-  onAny(player, ['play', 'seeking', 'waiting'], () => Date.now() - signedAt > STALE_MS && renew());
   player.addEventListener('error', recover);
   if (player.error) recover();
 }

@@ -93,14 +93,6 @@ button {
 .problem:not(:empty) {
   margin-top: 16px;
 }
-.unseen {
-  position: absolute;
-  width: 1px;
-  height: 1px;
-  overflow: hidden;
-  clip: rect(0 0 0 0);
-  white-space: nowrap;
-}
 
 .button {
   display: flex;

@@ -51,7 +51,8 @@ async function upload(
         sign: (id, from) => post(`${url}/sign`, { id, from }),
         complete: (id) => post(`${url}/complete`, { id }),
       },
-      xhrPut,
+      // Chromium sends a Blob several times faster than the same bytes in an array.
+      (to, bytes, options) => xhrPut(to, new Blob([bytes]), options),
     ),
     file: { id: file.id, target: { kind: 'answer' }, sizeBytes: blob.size },
     readPart: (offset, length) =>
