@@ -18,7 +18,7 @@ export interface Directory {
 
 const collator = new Intl.Collator(undefined, { sensitivity: 'base' });
 
-function byName<T extends { name: string }>(records: Iterable<T>): T[] {
+export function byName<T extends { name: string }>(records: Iterable<T>): T[] {
   return [...records].sort((a, b) => collator.compare(a.name, b.name));
 }
 

@@ -8,6 +8,7 @@ import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Skeleton } from '@/components/Skeleton';
+import { byName } from '@/data/people/directory';
 import { useDirectory } from '@/data/people/useDirectory';
 import { useLiveRecords } from '@/data/sync/liveRecords';
 import { useOnline } from '@/lib/network';
@@ -81,7 +82,7 @@ export function Deliveries({ memoryId }: { memoryId: string }): ReactElement {
   return (
     <>
       <SectionLabel>Deliveries</SectionLabel>
-      {data && [...data].sort((a, b) => nameOf(a).localeCompare(nameOf(b))).map(row)}
+      {data && byName(data.map((delivery) => ({ ...delivery, name: nameOf(delivery) }))).map(row)}
       {!data && !online && (
         <Notice
           icon="cloud-offline-outline"
