@@ -6,6 +6,8 @@ import {
   type Page,
 } from '@playwright/test';
 
+import { deleteAll } from '../../functions/src/account/deleteAll';
+import { matching } from '../../functions/src/lib/records';
 import { type Admin, connectAdmin } from './admin';
 import { inbox } from './inbox';
 import type { Owner } from './records';
@@ -38,7 +40,18 @@ export const test = base.extend<Fixtures, { admin: Admin }>({
     { scope: 'worker' },
   ],
 
-  owner: async ({ admin }, provide) => provide(await admin.owner()),
+  // Automatic, so that it is made before any page and cleared away after they have closed.
+  owner: [
+    async ({ admin }, provide) => {
+      const owner = await admin.owner();
+      await provide(owner);
+      // The emulator keeps closed pages' listeners, and at each write runs them all over every record.
+      for (const name of ['memories', 'deliveries', 'people'] as const) {
+        await deleteAll(admin, matching(admin, name, { ownerId: owner.id }));
+      }
+    },
+    { auto: true },
+  ],
 
   inbox: ({}, provide) => provide(inbox),
 
