@@ -12,6 +12,8 @@ export function List<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> 
   return (
     <FlashList
       CellRendererComponent={Cell}
+      // As on a phone. A browser's default is twice this, and each keystroke draws it all.
+      drawDistance={250}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
       // A browser would take the list shrinking under a search for a drag.

@@ -4,7 +4,6 @@ const effects = {
   tap: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
   firm: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   select: () => Haptics.selectionAsync(),
-  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
 };
 
 export type HapticKind = keyof typeof effects;
