@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { callingCode, countryName, type Country } from '@domain/contacts/countries';
 import { formatPhone, isNational, readPhone } from '@domain/contacts/phone';
 import { spacing } from '@/lib/tokens';
@@ -26,8 +27,7 @@ export function PhoneField({
   const assumed = `${countryName(country)} ${callingCode(country)}`;
 
   function choose(): void {
-    Keyboard.dismiss();
-    setChoosing(true);
+    void KeyboardController.dismiss().then(() => setChoosing(true));
   }
 
   return (

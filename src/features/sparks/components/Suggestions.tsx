@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import type { Person } from '@domain/records/person';
 import { Row } from '@/components/Row';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -46,8 +46,7 @@ export function Suggestions({ people, written, onChoose }: SuggestionsProps): Re
   }
 
   function browse(): void {
-    Keyboard.dismiss();
-    setBrowsing(true);
+    void KeyboardController.dismiss().then(() => setBrowsing(true));
   }
 
   return (

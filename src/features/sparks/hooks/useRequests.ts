@@ -3,6 +3,7 @@ import { REMOVED_PERSON, type Person } from '@domain/records/person';
 import { inviteState, type InviteState, type Spark, type SparkInvite } from '@domain/records/spark';
 import type { MemoryView } from '@/data/memories/memoryView';
 import { useMemories } from '@/data/memories/useMemories';
+import { byName } from '@/data/people/directory';
 import { useDirectory } from '@/data/people/useDirectory';
 import { useLiveRecords } from '@/data/sync/liveRecords';
 import { useNow } from '@/lib/useNow';
@@ -27,8 +28,8 @@ export interface Requests {
   retry: () => void;
 }
 
-function inOrder(a: InviteView, b: InviteView): number {
-  return (b.answeredAt ?? 0) - (a.answeredAt ?? 0) || a.name.localeCompare(b.name);
+function inOrder(invites: InviteView[]): InviteView[] {
+  return byName(invites).sort((a, b) => (b.answeredAt ?? 0) - (a.answeredAt ?? 0));
 }
 
 function lastStirred({ createdAt, invites }: Request): number {
@@ -63,7 +64,7 @@ export function useRequests(): Requests {
         answer,
       });
     }
-    for (const request of byId.values()) request.invites.sort(inOrder);
+    for (const request of byId.values()) request.invites = inOrder(request.invites);
     return [...byId.values()].sort((a, b) => lastStirred(b) - lastStirred(a));
   }, [sparks.data, invites.data, memories, peopleById, now]);
 

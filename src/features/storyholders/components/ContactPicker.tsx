@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { contactMatcher } from '@domain/contacts/search';
 import type { Action } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -36,8 +37,7 @@ export function ContactPicker({
     return listed.filter(({ searchText }) => matches(searchText));
   }, [listed, query]);
   const askCountry = useCallback((contact: RawContact) => {
-    Keyboard.dismiss();
-    setAsked({ contact, open: true });
+    void KeyboardController.dismiss().then(() => setAsked({ contact, open: true }));
   }, []);
 
   return (
