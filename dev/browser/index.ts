@@ -12,7 +12,7 @@ import { voice } from './voice';
 export const browserServices: DeviceServices = {
   files,
   mediaTools,
-  camera: { permission: mediaPermission('camera'), Viewfinder },
+  camera: { permission: mediaPermission('camera'), flipsWhileRecording: false, Viewfinder },
   voice,
   pickers,
   contacts,

@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import {
   Camera,
   useCameraDevice,
@@ -13,14 +13,20 @@ import { recordVideo, VIDEO_TYPE, type VideoRecording } from './recordVideo';
 /** The list of cameras loads in the background, and never says that it is empty. */
 const SEARCH_MS = 4000;
 
+/**
+ * Flipping needs the persistent recorder. Android's writes the same file as the plain one, but
+ * iOS's writes no index until the end, so the whole take would be lost if the app died.
+ */
+export const flipsWhileRecording = Platform.OS === 'android';
+
 export function Viewfinder({ ref, mode, facing, onStatus }: ViewfinderProps): ReactElement | null {
   const wanted = useCameraDevice(facing);
   const other = useCameraDevice(facing === 'front' ? 'back' : 'front');
   const device = wanted ?? other;
   const photo = usePhotoOutput({ containerFormat: 'jpeg' });
-  // The persistent recorder could flip during a take, but what it writes is lost if the app dies.
   const video = useVideoOutput({
     enableAudio: true,
+    enablePersistentRecorder: flipsWhileRecording,
     fileType: VIDEO_TYPE,
     targetBitRate: VIDEO_BIT_RATE,
   });

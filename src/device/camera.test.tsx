@@ -82,6 +82,14 @@ test.each<[string, (recorder: any) => void, string]>([
   expect(await take.ended).toBe(ending);
 });
 
+test('a take can be flipped only where it would still outlive the app', () => {
+  open('video');
+  expect(camera.flipsWhileRecording).toBe(!ios);
+  expect(jest.mocked(useVideoOutput).mock.lastCall).toMatchObject([
+    { enablePersistentRecorder: !ios },
+  ]);
+});
+
 test('a photo is a JPEG, and leaves the microphone alone', async () => {
   const { lens, output } = open('photo');
   expect(usePhotoOutput).toHaveBeenCalledWith({ containerFormat: 'jpeg' });

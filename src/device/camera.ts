@@ -1,7 +1,7 @@
 import { VisionCamera, type PermissionStatus } from 'react-native-vision-camera';
 import type { Camera } from '@/services/camera';
 import type { Access } from '@/services/permission';
-import { Viewfinder } from './Viewfinder';
+import { flipsWhileRecording, Viewfinder } from './Viewfinder';
 
 const ACCESS: Record<PermissionStatus, Access> = {
   authorized: 'granted',
@@ -15,5 +15,6 @@ export const camera: Camera = {
     check: async () => ACCESS[VisionCamera.cameraPermissionStatus],
     request: async () => ((await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied'),
   },
+  flipsWhileRecording,
   Viewfinder,
 };

@@ -1,4 +1,5 @@
 import { requestNotificationPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { MAX_TAKE_BYTES } from '@/services/recording';
 import { voice } from './voice';
@@ -65,7 +66,7 @@ test('stopping keeps the length and lets go of the microphone', async () => {
   expect(take.progress().seconds).toBe(187);
   expect(recorder.stop).toHaveBeenCalledTimes(1);
   expect(recorder.release).toHaveBeenCalledTimes(1);
-  expect(lastMode()).toMatchObject({ allowsRecording: false });
+  expect(lastMode()).toMatchObject({ allowsRecording: !ios });
 });
 
 test('a paused take stays paused when the library restarts it', async () => {
@@ -99,14 +100,38 @@ test('a no is a denial, even where the system would ask again', async () => {
   ]);
 });
 
-if (ios) {
-  test('a call ends the take', async () => {
+test('a recorder that a call or the lock button halted ends the take', async () => {
+  const { take, recorder } = await start();
+  recorder.pause();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(await take.ended).toBe('interrupted');
+});
+
+if (!ios) {
+  test('a call ends the take while timers are stopped, and a quiet room does not', async () => {
+    const remove = jest.fn();
+    const watch = jest.spyOn(File.prototype, 'watch').mockReturnValueOnce({ remove });
+    const touch = jest.spyOn(File.prototype, 'write');
     const { take, recorder } = await start();
-    recorder.pause();
-    await jest.advanceTimersByTimeAsync(1000);
+    async function hear(metering: number, seconds: number) {
+      for (let second = 0; second < seconds; second += 1) {
+        recorder.status = { metering, durationMillis: recorder.status.durationMillis + 1000 };
+        expect(touch).toHaveBeenCalledTimes(1);
+        touch.mockClear();
+        await watch.mock.lastCall![0]({} as any);
+      }
+    }
+
+    await hear(-90, 60);
+    await hear(-160, 9);
+    await hear(-20, 1);
+    await hear(-160, 9);
+    expect(recorder.stop).not.toHaveBeenCalled();
+    await hear(-160, 1);
     expect(await take.ended).toBe('interrupted');
+    expect(remove).toHaveBeenCalled();
   });
-} else {
+
   test('the size limit is told from a failure', async () => {
     const { take, recorder } = await start();
     recorder.emit({ isFinished: true, hasError: true, url: recorder.uri });

@@ -11,11 +11,16 @@ import {
   type RecordingOptions,
 } from 'expo-audio';
 import { Platform } from 'react-native';
-import { MAX_TAKE_BYTES, type Ending, type Recording } from '@/services/recording';
+import { MAX_TAKE_BYTES, type Ending, type Progress, type Recording } from '@/services/recording';
 import type { Voice } from '@/services/voice';
+import { everySecond } from './everySecond';
 import { accessOf, answerOf } from './permission';
 
 const WATCH_MS = 250;
+/** The meter's reading when every sample is zero, which no live microphone gives for long. */
+const MUTED_DB = -160;
+const LONGEST_MUTE_SEC = 10;
+const android = Platform.OS === 'android';
 
 // A bare AAC stream plays up to wherever it was cut off. An unfinished M4A does not play at all.
 const options: RecordingOptions = {
@@ -48,13 +53,15 @@ function setMode(allowsRecording: boolean, allowsBackgroundRecording = false): P
 async function close(recorder: AudioRecorder): Promise<void> {
   await recorder.stop().catch(() => undefined);
   recorder.release();
-  await setMode(false).catch(() => undefined);
+  // On Android, setting any mode turns on the loudspeaker, and a call may be under way.
+  if (!android) await setMode(false).catch(() => undefined);
 }
 
 function follow(recorder: AudioRecorder, path: string): Recording {
   let open = true;
   let paused = false;
   let seconds = 0;
+  let heardAt = 0;
   let end: (ending: Ending) => void;
   const ending = new Promise<Ending>((resolve) => (end = resolve));
 
@@ -63,35 +70,43 @@ function follow(recorder: AudioRecorder, path: string): Recording {
     // Android reports its size limit as an error that comes with a file.
     if (status.hasError) end(status.url ? 'size-limit' : 'failed');
     // There, a take can also be stopped from its notification.
-    else end(Platform.OS === 'android' ? 'stopped' : 'interrupted');
+    else end(android ? 'stopped' : 'interrupted');
   });
 
-  // Neither raises an event: iOS halts the recorder for a call, and the library restarts a paused
-  // one after any interruption.
-  const watch = setInterval(() => {
+  function progress(): Progress {
+    const status = open ? recorder.getStatus() : null;
+    // The recorder's own count goes back to 0 when it stops.
+    seconds = Math.max(seconds, (status?.durationMillis ?? 0) / 1000);
+    if (status?.metering !== MUTED_DB) heardAt = seconds;
+    const level = levelOfDecibels(status?.metering ?? MUTED_DB);
+    return { seconds, level, bytes: (seconds * options.bitRate) / 8 };
+  }
+
+  // None of this raises an event. For a call, iOS halts the recorder and Android feeds it zeros.
+  // The library halts one that may not go on locked, and afterwards restarts even a paused one.
+  function watch(): void {
+    if (!open) return;
     if (paused && recorder.isRecording) recorder.pause();
-    if (!paused && !recorder.isRecording && Platform.OS === 'ios') end('interrupted');
-  }, WATCH_MS);
+    const muted = android && progress().seconds - heardAt >= LONGEST_MUTE_SEC;
+    if (!paused && (muted || !recorder.isRecording)) end('interrupted');
+  }
+  const stopTicks = android ? everySecond(watch) : null;
+  const timer = setInterval(watch, WATCH_MS);
 
   return {
     path,
-    progress() {
-      const status = open ? recorder.getStatus() : null;
-      // The recorder's own count goes back to 0 when it stops.
-      seconds = Math.max(seconds, (status?.durationMillis ?? 0) / 1000);
-      const level = levelOfDecibels(status?.metering ?? -Infinity);
-      return { seconds, level, bytes: (seconds * options.bitRate) / 8 };
-    },
+    progress,
     setPaused(pause) {
       if (!open || pause === paused) return;
       paused = pause;
       if (pause) recorder.pause();
-      else recorder.record();
+      else if (!recorder.isRecording) recorder.record();
     },
     stop: () => end('stopped'),
     ended: ending.then(async (why) => {
       open = false;
-      clearInterval(watch);
+      clearInterval(timer);
+      stopTicks?.();
       listener.remove();
       await close(recorder);
       return why;
@@ -108,7 +123,7 @@ export const voice: Voice = {
   async record() {
     await setMode(true, await mayRecordLocked());
     // Not the library's hook: a take must be closed properly even if its screen has gone.
-    const native = Platform.OS === 'ios' ? options.ios : options.android;
+    const native = android ? options.android : options.ios;
     const recorder = new AudioModule.AudioRecorder({ ...options, ...native });
     try {
       await recorder.prepareToRecordAsync();

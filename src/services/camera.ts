@@ -22,6 +22,8 @@ export interface ViewfinderProps {
 
 export interface Camera {
   permission: Permission;
+  /** Whether a take goes on when `facing` changes. */
+  flipsWhileRecording: boolean;
   /** Fills its parent with the live picture. The camera is on for as long as it is mounted. */
   Viewfinder: ComponentType<ViewfinderProps>;
 }

@@ -23,7 +23,7 @@ interface CameraModeProps {
 }
 
 export function CameraMode({ capture, mode }: CameraModeProps): ReactElement {
-  const { Viewfinder } = useServices().camera;
+  const { Viewfinder, flipsWhileRecording } = useServices().camera;
   const access = useAccess(mode);
   const lens = useRef<Lens>(null);
   const [status, setStatus] = useState<CameraStatus>('starting');
@@ -31,7 +31,8 @@ export function CameraMode({ capture, mode }: CameraModeProps): ReactElement {
   const facing = useLastUsed((last) => last[mode]);
   const stage = useStore(capture.store, (state) => state.stage);
   const seconds = useStore(capture.store, (state) => state.seconds);
-  useAnnouncement(stage === 'recording' ? 'Recording' : null);
+  const recording = stage === 'recording';
+  useAnnouncement(recording ? 'Recording' : null);
 
   function retry(): void {
     access.ask();
@@ -67,7 +68,7 @@ export function CameraMode({ capture, mode }: CameraModeProps): ReactElement {
     <GlassButton
       icon="camera-reverse-outline"
       label="Flip camera"
-      disabled={stage !== 'idle'}
+      disabled={stage !== 'idle' && !recording}
       onPress={() => useLastUsed.setState({ [mode]: facing === 'front' ? 'back' : 'front' })}
     />
   );
@@ -89,7 +90,12 @@ export function CameraMode({ capture, mode }: CameraModeProps): ReactElement {
           )}
         </View>
       }
-      top={!blocked && (stage === 'recording' ? timer : flip)}
+      top={
+        <>
+          {recording && timer}
+          {!blocked && (!recording || flipsWhileRecording) && flip}
+        </>
+      }
       bottom={
         <>
           <TakeProblem capture={capture} />
