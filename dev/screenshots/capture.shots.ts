@@ -68,5 +68,8 @@ scene.describe('without the camera', () => {
       buffer: Buffer.alloc(0),
     });
     await shot('capture-upload-refused');
+    await chooseFile(page, 'test/support/media/tone.mp3');
+    await button(page, 'Choose another').waitFor();
+    await shot('capture-upload-review');
   });
 });

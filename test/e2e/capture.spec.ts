@@ -104,6 +104,44 @@ test('a letter that is empty or too long cannot go on, and is never cut', async 
     .toMatchObject([{ text: full }]);
 });
 
+test('a letter left while too long is whole in Compose, which says what to do', async ({
+  page,
+  admin,
+  owner,
+}) => {
+  const long = `${'moon.'.repeat(10_000)} The end.`;
+  await openCapture(page, 'Write');
+  await textbox(page, 'Your words').fill(long);
+  await button(page, 'Close').click();
+  await expect(shown(page, 'Shorten the letter there')).toBeVisible();
+  await expect.poll(() => admin.all('memories', { ownerId: owner.id })).toHaveLength(1);
+
+  await page.reload();
+  await page.getByRole('button', { name: /^Letter, / }).click();
+  await button(page, 'Choose who and when').click();
+  await expect(textbox(page, 'Your words')).toHaveValue(long);
+  await button(page, 'Send').click();
+  await expect(shown(page, 'A letter can be up to 50,000 characters')).toBeVisible();
+});
+
+test('a picked sound can be played and changed for another before it leaves the phone', async ({
+  page,
+  admin,
+  owner,
+}) => {
+  await openCapture(page, 'Upload');
+  await chooseFile(page, 'test/support/media/tone.mp3');
+  await button(page, 'Play').click();
+  await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');
+  await button(page, 'Choose another').click();
+  await answer(page, 'Discard this copy?', 'Discard');
+
+  await uploadFile(page, 'test/support/media/android.mp4');
+  await expect
+    .poll(() => admin.all('memories', { ownerId: owner.id }))
+    .toMatchObject([{ fileName: 'android.mp4' }]);
+});
+
 test('an oversized or empty file is refused, and another can be chosen', async ({
   page,
   admin,

@@ -1,6 +1,6 @@
 import { expect, type FileChooser, type Page } from '@playwright/test';
 
-import { button } from './compose';
+import { button, textbox } from './compose';
 
 type Mode = 'Video' | 'Voice' | 'Photo' | 'Write' | 'Upload';
 type Upload = Parameters<FileChooser['setFiles']>[0];
@@ -75,5 +75,7 @@ export async function writeLetter(page: Page, text: string) {
 export async function uploadFile(page: Page, file: Upload, from?: 'Photo library') {
   await openCapture(page, 'Upload');
   await chooseFile(page, file, from);
-  await leaveCapture(page);
+  // A photo, video or sound is shown first.
+  await button(page, 'Next').or(textbox(page, 'Title')).waitFor();
+  await leaveCapture(page, (await button(page, 'Next').count()) ? 'Next' : undefined);
 }

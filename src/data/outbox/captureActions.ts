@@ -16,6 +16,8 @@ export interface NewRecording {
   kind: Exclude<MemoryKind, 'text'>;
   extension: string;
   fileName?: string | null;
+  /** As a picker states it, so that an oversized file is refused before it is copied. */
+  sizeBytes?: number | null;
   durationSec?: number | null;
   waveform?: number[];
   audience?: Audience;
@@ -27,10 +29,13 @@ export interface CaptureActions {
   addLetter(text: string, content?: Partial<MemoryContent>): string;
 }
 
-function sizeProblem({ kind, fileName }: NewRecording, sizeBytes: number): string | null {
-  if (sizeBytes > limits.fileBytes) {
-    return `That file is ${formatBytes(sizeBytes)}, and a memory can be up to ${formatBytes(limits.fileBytes)}.`;
-  }
+function oversized(sizeBytes: number): string | null {
+  if (sizeBytes <= limits.fileBytes) return null;
+  const [size, limit] = [formatBytes(sizeBytes), formatBytes(limits.fileBytes)];
+  return `That file is ${size === limit ? `just over ${limit}` : size}, and a memory can be up to ${limit}.`;
+}
+
+function empty({ kind, fileName }: NewRecording, sizeBytes: number): string | null {
   if (sizeBytes >= (kind === 'upload' ? 1 : SMALLEST_TAKE)) return null;
   return fileName
     ? 'That file is empty. Choose another.'
@@ -43,6 +48,8 @@ export function captureActions(
 ): CaptureActions {
   return {
     async addRecording(take) {
+      const tooLarge = oversized(take.sizeBytes ?? 0);
+      if (tooLarge) throw new Refusal('invalid-argument', tooLarge);
       const id = newId();
       const origin: MemoryOrigin = {
         kind: take.kind,
@@ -54,7 +61,7 @@ export function captureActions(
       };
       const path = recordingPath(uid, { id, ...origin }, take.extension);
       const sizeBytes = await files.adopt(take.uri, path);
-      const problem = sizeProblem(take, sizeBytes);
+      const problem = oversized(sizeBytes) ?? empty(take, sizeBytes);
       if (problem) {
         await files.remove(path);
         throw new Refusal('invalid-argument', problem);

@@ -1,4 +1,5 @@
 import { limits } from '@domain/limits';
+import { captureActions } from '@/data/outbox/captureActions';
 import { recordingOf } from './pickedFile';
 
 const picked = (name: string, mimeType: string | null, sizeBytes = 1) =>
@@ -15,7 +16,15 @@ test.each([
   expect(picked(name, mimeType)).toMatchObject({ kind, fileName: name });
 });
 
-test('a file of exactly the limit is taken, and one byte more is not', () => {
-  expect(picked('a.zip', null, limits.fileBytes).kind).toBe('upload');
-  expect(() => picked('a.zip', null, limits.fileBytes + 1)).toThrow('just over 2 GB');
+test('a file of exactly the limit is taken, and one byte more is not even copied', async () => {
+  const adopt = jest.fn(async () => limits.fileBytes);
+  const storage = { put() {}, async save() {} };
+  const context: any = { files: { adopt }, storage, clock: () => 0, newId: () => 'draft' };
+  const { addRecording } = captureActions(context, () => {});
+
+  await expect(addRecording(picked('a.zip', null, limits.fileBytes + 1))).rejects.toThrow(
+    'just over 2 GB',
+  );
+  expect(adopt).not.toHaveBeenCalled();
+  expect(await addRecording(picked('a.zip', null, limits.fileBytes))).toBe('draft');
 });

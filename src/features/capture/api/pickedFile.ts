@@ -1,6 +1,3 @@
-import { formatBytes } from '@domain/format';
-import { limits } from '@domain/limits';
-import { Refusal } from '@domain/refusal';
 import type { NewRecording } from '@/data/outbox/captureActions';
 import type { PickedFile } from '@/services/pickers';
 
@@ -15,16 +12,8 @@ function kindOf(hint: string): NewRecording['kind'] | undefined {
   return KINDS.find(([, pattern]) => pattern.test(hint.toLowerCase()))?.[0];
 }
 
-/** Refuses a file that is too large before any of it is copied. */
 export function recordingOf({ uri, name, mimeType, sizeBytes }: PickedFile): NewRecording {
-  if (sizeBytes !== null && sizeBytes > limits.fileBytes) {
-    const [size, limit] = [formatBytes(sizeBytes), formatBytes(limits.fileBytes)];
-    throw new Refusal(
-      'invalid-argument',
-      `That file is ${size === limit ? `just over ${limit}` : size}, and a memory can be up to ${limit}.`,
-    );
-  }
   const extension = /\.([^.]+)$/.exec(name)?.[1] ?? '';
   const kind = kindOf(mimeType ?? '') ?? kindOf(extension) ?? 'upload';
-  return { uri, kind, extension, fileName: name };
+  return { uri, kind, extension, fileName: name, sizeBytes };
 }

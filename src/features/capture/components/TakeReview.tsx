@@ -57,7 +57,12 @@ export function TakeReview({ review, onRetake, onGoOn, onNext }: TakeReviewProps
           <Notice message={message} action={{ label: 'Record the rest', onPress: onGoOn }} />
         )}
         <View style={styles.buttons}>
-          <Button label="Retake" variant="outline" onPress={onRetake} style={styles.button} />
+          <Button
+            label={memory?.fileName ? 'Choose another' : 'Retake'}
+            variant="outline"
+            onPress={onRetake}
+            style={styles.button}
+          />
           <Button label="Next" onPress={() => onNext(review.memoryId)} style={styles.button} />
         </View>
       </View>

@@ -9,6 +9,8 @@ import { useLastUsed, type Mode } from '../store/lastUsed';
 import { useLetter, type Letter } from './useLetter';
 import { useTakeDeps } from './useTakeDeps';
 
+const NOUNS: Partial<Record<Mode, string>> = { Photo: 'photo', Upload: 'copy' };
+
 interface CaptureScreenState {
   capture: Capture;
   letter: Letter;
@@ -41,7 +43,11 @@ export function useCapture({ navigation, route }: ScreenProps<'Capture'>): Captu
       stay();
       capture.stop();
     } else if (review || letter.text.trim()) {
-      showToast('Kept in your drafts');
+      showToast(
+        letter.tooLong
+          ? 'Kept in your drafts. Shorten the letter there before you send it.'
+          : 'Kept in your drafts',
+      );
     }
   });
   useEffect(
@@ -64,8 +70,9 @@ export function useCapture({ navigation, route }: ScreenProps<'Capture'>): Captu
     },
     async retake() {
       const sure = await confirm({
-        title: mode === 'Photo' ? 'Discard this photo?' : 'Discard this recording?',
-        message: 'It cannot be brought back.',
+        title: `Discard this ${NOUNS[mode] ?? 'recording'}?`,
+        message:
+          mode === 'Upload' ? 'The original stays where it is.' : 'It cannot be brought back.',
         confirmLabel: 'Discard',
         cancelLabel: 'Keep it',
         danger: true,

@@ -44,7 +44,7 @@ export interface Capture {
   setPaused(paused: boolean): void;
   stop(): void;
   photograph(takePhoto: () => Promise<string>): Promise<void>;
-  /** Resolves with the draft's id, unless the user backed out or the file was refused. */
+  /** A photo, video or sound goes to review. Any other file resolves with its draft's id. */
   pick(open: () => Promise<PickedFile | null>): Promise<string | undefined>;
   /** Goes back to the viewfinder. It discards nothing. */
   reset(): void;
@@ -121,7 +121,12 @@ export function createCapture(deps: TakeDeps, audience?: Audience): Capture {
     pick: (open) =>
       attempt(PROBLEMS.pick, async () => {
         const file = await open();
-        return file ? deps.outbox.addRecording({ ...recordingOf(file), audience }) : undefined;
+        if (!file) return undefined;
+        const picked = recordingOf(file);
+        const memoryId = await deps.outbox.addRecording({ ...picked, audience });
+        if (picked.kind === 'upload') return memoryId;
+        set({ review: { memoryId, ending: 'stopped' } });
+        return undefined;
       }),
 
     reset: () => set({ review: null, problem: null }),
