@@ -1,8 +1,12 @@
-import type { Put } from './signedParts';
+import type { PartOptions } from './mediaStore';
 import { onAbort, stopped } from './waiting';
 
 /** For phones and browsers, where only XMLHttpRequest reports how much has been sent. */
-export const xhrPut: Put = (url, bytes, { signal, onProgress } = {}) =>
+export const xhrPut = (
+  url: string,
+  bytes: Uint8Array<ArrayBuffer> | Blob,
+  { signal, onProgress }: PartOptions = {},
+): Promise<number> =>
   new Promise((resolve, reject) => {
     if (signal?.aborted) return reject(stopped());
     const request = new XMLHttpRequest();
