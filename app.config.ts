@@ -107,7 +107,8 @@ export default {
     // Recordings wait in the document folder, which the Files app must not show.
     ['expo-file-system', { enableFileSharing: false, supportsOpeningDocumentsInPlace: false }],
     '@react-native-community/datetimepicker',
-    'expo-localization',
+    // The screens are in English, so a phone set to Arabic or Hebrew must not mirror them.
+    ['expo-localization', { supportsRTL: false }],
     'expo-video',
     'expo-web-browser',
   ],

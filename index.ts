@@ -6,6 +6,7 @@ import { deviceServices } from '@/device';
 import { createAppleSignIn } from '@/device/appleSignIn';
 import { readAppSettings } from '@/device/appSettings';
 import { authPersistence } from '@/device/authPersistence';
+import { lingerOnLeaving } from '@/device/lingerOnLeaving';
 import { createBackend } from '@/lib/firebase';
 import type { Services } from '@/services/services';
 
@@ -20,4 +21,5 @@ const services: Services = {
   notifier: null,
 };
 
+lingerOnLeaving();
 registerRootComponent(() => createElement(App, { services }));

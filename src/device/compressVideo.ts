@@ -1,5 +1,7 @@
 import { limits } from '@domain/limits';
+import { sleep, unlessAborted } from '@domain/upload/waiting';
 import { File } from 'expo-file-system';
+import { AppState, Platform } from 'react-native';
 import { Video } from 'react-native-compressor';
 import { fileAt, files } from './files';
 import { readMovie, type Movie } from './mp4/readMovie';
@@ -37,6 +39,20 @@ function lostNothing(before: Movie | null, after: Movie | null): boolean {
   );
 }
 
+/** iOS takes the encoder from an app that leaves the front. That is no fault of the video's. */
+async function againOnReturn(encode: () => Promise<string>, signal: AbortSignal): Promise<string> {
+  const isAway = (): boolean => Platform.OS === 'ios' && AppState.currentState === 'background';
+  while (isAway()) await unlessAborted(signal, () => sleep(500));
+  let left = false;
+  const listener = AppState.addEventListener('change', () => (left ||= isAway()));
+  return encode()
+    .finally(() => listener.remove())
+    .catch((error: unknown) => {
+      if (!left || signal.aborted) throw error;
+      return againOnReturn(encode, signal);
+    });
+}
+
 export async function compressVideo(
   source: string,
   target: string,
@@ -48,8 +64,8 @@ export async function compressVideo(
   const bitRate = before?.durationSec ? (original.size * 8) / before.durationSec : Infinity;
   if (signal.aborted || (fitToSend && bitRate < VIDEO_BIT_RATE * 1.25)) return null;
 
-  try {
-    const uri = await Video.compress(original.uri, {
+  const encode = (): Promise<string> =>
+    Video.compress(original.uri, {
       compressionMethod: 'manual',
       maxSize: edgeLimit(before?.video),
       // H.264 needs about twice the bits of HEVC for the same picture.
@@ -57,6 +73,9 @@ export async function compressVideo(
       getCancellationId: (id) =>
         signal.addEventListener('abort', () => Video.cancelCompression(id)),
     });
+
+  try {
+    const uri = await againOnReturn(encode, signal);
     // Where it gives up it hands back the original, which must not be moved.
     if (new File(uri).name === original.name) return null;
     const size = await files.adopt(uri, target);

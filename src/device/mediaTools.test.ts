@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { AppState, Platform } from 'react-native';
 import { Video } from 'react-native-compressor';
 import { emptyPhone, fixture, put } from '../../test/support/phoneFiles';
 import { files } from './files';
@@ -59,6 +60,23 @@ describe('compression', () => {
     expect(await files.size('whole.mov')).toBe(fixture('whole.mov').length);
   });
 
+  test('on iOS, one that the lock button cut short starts again on return', async () => {
+    compressorGives('whole.mp4');
+    compressor.mockImplementationOnce(async () => {
+      AppState.currentState = 'background';
+      jest.mocked(AppState.addEventListener).mock.lastCall![1]('background');
+      throw new Error('Operation Interrupted');
+    });
+    jest.useFakeTimers();
+    const size = compress('whole.mov');
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(compressor).toHaveBeenCalledTimes(1);
+    AppState.currentState = 'active';
+    await jest.advanceTimersByTimeAsync(1000);
+    jest.useRealTimers();
+    expect(await size).toBe(Platform.OS === 'ios' ? fixture('whole.mp4').length : null);
+  });
+
   test('cancelling stops the compressor', async () => {
     const controller = new AbortController();
     compressor.mockImplementation(async (_uri, options) => {
@@ -100,6 +118,11 @@ describe('a take that was cut off', () => {
       throw new Error('No space left');
     });
     expect(await mediaTools.sealTake('voice.aac')).toMatchObject({ uri, extension: 'aac' });
+  });
+
+  test('voice in a form that is not known is kept as it is', async () => {
+    const { uri } = put(Paths.document, 'voice.aac', new Uint8Array(60_000).fill(7));
+    expect(await mediaTools.sealTake('voice.aac')).toMatchObject({ uri });
   });
 
   test('video is kept, in fragments or even without an index', async () => {

@@ -10,8 +10,11 @@ import { wrapAac } from './mp4/wrapAac';
 const POSTER_MS = 500;
 /** Video without its index does not play, but it can be repaired, so it is never thrown away. */
 const WORTH_KEEPING_BYTES = MB;
+/** The most that a recorder writes before any sound. */
+const HEADER_BYTES = 4096;
 
 async function sealVoice(path: string): Promise<SealedTake | null> {
+  const take = fileAt(path);
   const wrapped = fileAt(`${path}.m4a`);
   try {
     wrapped.create({ overwrite: true });
@@ -20,13 +23,14 @@ async function sealVoice(path: string): Promise<SealedTake | null> {
       (offset, length) => files.readPart(path, offset, length),
       (bytes) => handle.writeBytes(bytes),
     ).finally(() => handle.close());
+    if (wrapped.size < take.size / 2 - HEADER_BYTES) throw new Error('Not a bare AAC stream');
     if (durationSec !== null) return { uri: wrapped.uri, extension: 'm4a', durationSec };
     wrapped.delete();
     return null;
   } catch {
-    // With no room for a second copy, the bare stream goes: it plays too.
+    // With no room for a second copy, or in a form that is not known, it goes as it is.
     if (wrapped.exists) wrapped.delete();
-    return { uri: fileAt(path).uri, extension: 'aac', durationSec: null };
+    return { uri: take.uri, extension: 'aac', durationSec: null };
   }
 }
 
