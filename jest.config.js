@@ -20,7 +20,12 @@ function project(platform, folder) {
     roots: ['<rootDir>/src'],
     testMatch: [`<rootDir>/${folder}/**/*.test.{ts,tsx}`],
     resolver: 'react-native-worklets/jest/resolver',
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@domain/(.*)$': '<rootDir>/domain/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@domain/(.*)$': '<rootDir>/domain/$1',
+      // As Metro takes it. In its CommonJS build, a worklet closes over all of React Native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!${NEEDS_TRANSFORM.join('|')})`,
@@ -32,6 +37,6 @@ function project(platform, folder) {
 }
 
 module.exports = {
-  projects: [project('ios', 'src'), project('android', 'src/device')],
+  projects: [project('ios', 'src'), project('android', 'src/{app,device}')],
   testTimeout: 120_000,
 };
