@@ -6,7 +6,7 @@ type Entry = Partial<Omit<RawContact, 'id'>>;
 const ENTRIES: Entry[] = [
   {
     name: 'Amara Okafor',
-    phones: ['+1 (202) 555-0143'],
+    phones: ['+1 (202) 555-0134'],
     emails: ['amara@example.com'],
     birthday: { year: 1986, month: 6, day: 21 },
   },
