@@ -1,4 +1,5 @@
 import { Refusal } from '@domain/refusal';
+import { planFor } from '@domain/timing';
 import { planParts } from '@domain/upload/parts';
 
 import type { Server } from './phone';
@@ -18,8 +19,8 @@ export function modelServer() {
   }
 
   function release(id: string) {
-    const { title, personIds, memory, cover, planned, sent } = memoryOf(id);
-    if (sent || !planned || !memory) return;
+    const { title, personIds, memory, cover, sendsOnArrival, sent } = memoryOf(id);
+    if (sent || !sendsOnArrival || !memory) return;
     memoryOf(id).sent = true;
     arrivals.push({ title, to: personIds.filter((person) => people.has(person)), memory, cover });
   }
@@ -30,8 +31,8 @@ export function modelServer() {
 
   const handlers = {
     signParts,
-    planMemory({ memoryId }) {
-      memoryOf(memoryId).planned = true;
+    planMemory({ memoryId, timing, chosenAt }) {
+      Object.assign(memoryOf(memoryId), planFor(timing, chosenAt), { planned: true });
       release(memoryId);
     },
     startUpload(file) {

@@ -13,7 +13,7 @@ export type Disk = Map<string, Buffer>;
 export interface Server {
   uid: string;
   put: Put;
-  remote: Pick<Remote, 'call' | 'saveMemory' | 'savePeople' | 'catchUp'>;
+  remote: Pick<Remote, 'call' | 'saveMemory' | 'savePeople' | 'catchUp'> & Partial<Remote>;
 }
 
 /** Stands around each thing that the app does outside itself, where a test can make it fail. */
@@ -66,13 +66,14 @@ export function phoneDeps(
         (...input) => step(where, () => method(...input)),
       ]),
     ) as T;
-  const { put, ...remote } = stepwise('network', { put: server.put, ...server.remote });
+  const { knownMemory = () => undefined, ...requests } = server.remote;
+  const { put, ...remote } = stepwise('network', { put: server.put, ...requests });
   return {
     uid: server.uid,
     files: stepwise('phone', filesOn(disk, root)),
     mediaTools: stepwise('phone', toolsOn(disk, root)),
     mediaStore: createMediaStore(remote.call, put),
-    remote: { ...remote, knownMemory: () => undefined, knownGroups: () => new Map() } as Remote,
+    remote: { ...remote, knownMemory, knownGroups: () => new Map() } as Remote,
     clock: Date.now,
     newId: () => crypto.randomUUID(),
     isOnline: () => true,

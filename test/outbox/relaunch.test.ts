@@ -96,9 +96,8 @@ test('a release with no store sends letters, and keeps a recording until one has
   const id = await sendRecording(outbox);
   await send(outbox, outbox.addLetter('Dear Ada'));
 
-  const stages = () =>
-    Object.values(outbox.store.getState().memories).map(({ choice }) => choice?.stage);
-  await expect.poll(stages).toEqual(['accepted']);
+  const entries = () => Object.values(outbox.store.getState().memories);
+  await expect.poll(entries).toMatchObject([{ id, choice: null }]);
   await h.sweep();
   const waiting = await h.get('memories', id);
   expect(waiting).toMatchObject({ status: 'scheduled', mediaKey: null });

@@ -1,5 +1,5 @@
-import { memorySchema, type Memory } from '@domain/records/memory';
-import { isUnsent, planFor } from '@domain/timing';
+import { isWhole, memorySchema, type Memory } from '@domain/records/memory';
+import { isUnsent, isWaiting, planFor } from '@domain/timing';
 import type { StoreApi } from 'zustand/vanilla';
 import { draftOf } from '../outbox/draft';
 import { isThrough } from '../outbox/finishJobs';
@@ -13,6 +13,10 @@ export interface Pending {
   waiting: boolean;
   /** The recording itself has yet to. */
   fileWaiting: boolean;
+  /** The server would send it as it was before this phone's latest edits. */
+  editsWaiting: boolean;
+  /** False before it has reached the server, and once another device has deleted it. */
+  onServer: boolean;
   paused: boolean;
   /** Why it is stuck, as a sentence. It then needs the owner. */
   problem: string | null;
@@ -26,10 +30,7 @@ export interface MemoryView extends Memory {
   pending?: Pending;
 }
 
-export function viewOf(
-  known: Memory | undefined,
-  entry: MemoryEntry | undefined,
-): MemoryView | undefined {
+function viewOf(known: Memory | undefined, entry: MemoryEntry | undefined): MemoryView | undefined {
   if (!entry || entry.discarded) return known;
   const { id, origin, changes, choice, recording } = entry;
   const base =
@@ -48,7 +49,9 @@ export function viewOf(
     pending: {
       waiting: !isThrough(entry),
       fileWaiting: recording?.uploaded === false,
-      paused: recording?.paused ?? false,
+      editsWaiting: !entry.saved && isWaiting(base.status),
+      onServer: known !== undefined,
+      paused: (recording?.paused ?? false) && !isWhole(base),
       problem: entry.problem ?? recording?.problem ?? null,
       filePath: recording?.original.path ?? null,
       posterPath: recording?.poster?.path ?? null,

@@ -10,7 +10,7 @@ export interface EditActions {
   /** Changes an unsent memory, at once and offline too. */
   edit(memoryId: string, changes: Partial<MemoryContent>): void;
   /** Keeps edits on this phone without applying them, or with null forgets them. */
-  keepUnsaved(memoryId: string, content: MemoryContent | null): void;
+  keepUnsaved(memoryId: string, content: Partial<MemoryContent> | null): void;
   /** Stops an upload. The recording stays, and `retry` goes on from the parts already sent. */
   pause(memoryId: string): void;
   retry(memoryId: string): void;
@@ -39,7 +39,7 @@ export function editActions({
     });
   }
 
-  function keepUnsaved(id: string, content: MemoryContent | null): void {
+  function keepUnsaved(id: string, content: Partial<MemoryContent> | null): void {
     storage.store.setState(({ unsavedEdits }) => ({
       unsavedEdits: content ? { ...unsavedEdits, [id]: content } : without(unsavedEdits, [id]),
     }));

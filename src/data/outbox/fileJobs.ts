@@ -67,12 +67,20 @@ async function chooseOutgoing(
   const sizeBytes = await mediaTools
     .compressVideo(recording.original.path, path, signal)
     .catch(() => null);
-  if (signal.aborted) throw new Error('Stopped');
+  if (signal.aborted) {
+    storage.patchRecording(id, { compressions: recording.compressions });
+    throw new Error('Stopped');
+  }
   return sizeBytes ? { path, sizeBytes } : recording.original;
 }
 
 /** A file's arrival may send the memory, so edits made while it went up must get there first. */
-function afterEdits(context: OutboxContext, store: PartStore, id: string): PartStore {
+function afterEdits(
+  context: OutboxContext,
+  store: PartStore,
+  id: string,
+  signal: AbortSignal,
+): PartStore {
   return {
     startUpload: (file) => store.startUpload(file),
     uploadPart: (...part) => store.uploadPart(...part),
@@ -81,6 +89,7 @@ function afterEdits(context: OutboxContext, store: PartStore, id: string): PartS
       await context.runner.exclusive(recordKey(id), () =>
         saveChanges(context, id).catch(refusalMessage),
       );
+      if (signal.aborted) throw new Error('Stopped');
       await store.complete(uploadId);
     },
   };
@@ -99,7 +108,7 @@ async function upload(
     if ((await files.size(path)) !== sizeBytes)
       throw new Refusal('not-found', 'The file is no longer on this phone.');
     await uploadFile({
-      store: kind === 'memory' ? afterEdits(context, store, id) : store,
+      store: kind === 'memory' ? afterEdits(context, store, id, signal) : store,
       file: { id: `${id}-${kind}`, target: { kind, memoryId: id }, sizeBytes },
       readPart: (offset, length) => files.readPart(path, offset, length),
       onProgress: (sent) =>
@@ -142,9 +151,11 @@ export function uploadJob(
   context: OutboxContext,
   { id, origin, recording, place }: MemoryEntry,
 ): Job | null {
-  const { mediaStore } = context;
+  const { mediaStore, remote } = context;
   if (!mediaStore || !origin || !recording || place !== 'server') return null;
-  if (recording.uploaded || recording.paused || recording.problem) return null;
+  // A pause that came too late leaves only the server's word to collect.
+  const paused = recording.paused && !remote.knownMemory(id)?.mediaKey;
+  if (recording.uploaded || paused || recording.problem) return null;
   return {
     key: fileKey(id),
     lane: recording.original.sizeBytes > LARGE_FILE ? 'largeFiles' : 'smallFiles',

@@ -1,4 +1,5 @@
 import type { MemoryContent } from '@domain/records/memory';
+import { Refusal } from '@domain/refusal';
 import type { Timing } from '@domain/timing';
 import { requireConnection } from '../server/errors';
 import { recordKey, type OutboxContext } from './context';
@@ -13,7 +14,7 @@ import { newEntry } from './state';
  */
 export interface PlanActions {
   /** Sends, schedules or holds a memory. For a draft this works offline. */
-  plan(memoryId: string, timing: Timing, changes?: MemoryContent): Promise<void>;
+  plan(memoryId: string, timing: Timing, changes?: Partial<MemoryContent>): Promise<void>;
   /** Resolves with the state that it is left in: what had not left this phone is a draft again. */
   cancel(memoryId: string): Promise<'draft' | 'cancelled'>;
   discard(memoryId: string): Promise<void>;
@@ -23,9 +24,16 @@ export interface PlanActions {
   sync(memoryId: string): Promise<void>;
 }
 
+function untilOnline(meanwhile: string): Refusal {
+  return new Refusal(
+    'failed-precondition',
+    `This needs a connection, so try again once you are online. Meanwhile, ${meanwhile}.`,
+  );
+}
+
 export function planActions(
   context: OutboxContext,
-  { edit, forget, syncDirectory }: EditActions & DirectoryActions,
+  { edit, forget, pause, syncDirectory }: EditActions & DirectoryActions,
 ): PlanActions {
   const { storage, runner, remote, clock, newId, isOnline } = context;
 
@@ -37,9 +45,17 @@ export function planActions(
   async function choose(id: string, timing: Timing): Promise<void> {
     const choice =
       timing.mode === 'draft' ? null : ({ timing, chosenAt: clock(), stage: 'chosen' } as const);
-    storage.put({ ...(storage.entry(id) ?? newEntry(id, null)), choice, problem: null });
+    const before = storage.entry(id) ?? newEntry(id, null);
+    storage.put({ ...before, choice, problem: null });
     runner.wake();
-    await storage.save();
+    await storage.save().catch(() => {
+      // What the owner is told has failed must not go out by itself once there is room.
+      storage.patch(id, { choice: before.choice });
+      throw new Refusal(
+        'resource-exhausted',
+        'This phone is too full to keep that choice. Free some space, and try again.',
+      );
+    });
   }
 
   /** The change has happened whether or not this phone hears of it at once, so that is no failure. */
@@ -53,10 +69,34 @@ export function planActions(
     await hearBack(id);
   }
 
+  /** Where the server cannot be told to stop, the file stays back, or its arrival would send it. */
+  function holdBack(id: string, error: unknown): never {
+    const answered = isOnline() && error instanceof Refusal;
+    if (answered || timingIsLocal(id) || storage.entry(id)?.recording?.uploaded !== false)
+      throw error;
+    pause(id);
+    throw untilOnline('its upload is paused');
+  }
+
+  async function replan(
+    id: string,
+    timing: Timing,
+    changes?: Partial<MemoryContent>,
+  ): Promise<void> {
+    const chosenAt = clock();
+    await syncDirectory();
+    await onServer(id, async () => {
+      await saveChanges(context, id);
+      if (changes) await saveAtOnce(id, changes);
+      await remote.call('planMemory', { memoryId: id, timing, chosenAt, phoneNow: clock() });
+      storage.patch(id, { choice: { timing, chosenAt, stage: 'accepted' }, problem: null });
+    });
+  }
+
   /** Not queued: changes meant for a new date must not arrive later by themselves, under the old one. */
-  async function saveAtOnce(id: string, changes: MemoryContent): Promise<void> {
+  async function saveAtOnce(id: string, changes: Partial<MemoryContent>): Promise<void> {
     await remote.saveMemory({ id, draft: null, changes, beforeWrite: () => Promise.resolve() });
-    storage.patch(id, { changes });
+    storage.patch(id, { changes: { ...storage.entry(id)?.changes, ...changes } });
   }
 
   function sync(id: string): Promise<void> {
@@ -68,16 +108,14 @@ export function planActions(
     async plan(memoryId, timing, changes) {
       if (timingIsLocal(memoryId)) {
         if (changes) edit(memoryId, changes);
-        return choose(memoryId, timing);
+        await choose(memoryId, timing);
+      } else {
+        await replan(memoryId, timing, changes).catch((error: unknown) => {
+          if (timing.mode === 'now' || !remote.knownMemory(memoryId)?.sendsOnArrival) throw error;
+          holdBack(memoryId, error);
+        });
       }
-      const chosenAt = clock();
-      await syncDirectory();
-      await onServer(memoryId, async () => {
-        await saveChanges(context, memoryId);
-        if (changes) await saveAtOnce(memoryId, changes);
-        await remote.call('planMemory', { memoryId, timing, chosenAt, phoneNow: clock() });
-        storage.patch(memoryId, { choice: { timing, chosenAt, stage: 'accepted' } });
-      });
+      if (timing.mode !== 'draft') storage.patchRecording(memoryId, { paused: false });
     },
     async cancel(memoryId) {
       if (timingIsLocal(memoryId)) {
@@ -88,14 +126,21 @@ export function planActions(
         await saveChanges(context, memoryId);
         await remote.call('cancelMemory', { memoryId });
         storage.patch(memoryId, { choice: null });
-      });
+      }).catch((error: unknown) => holdBack(memoryId, error));
+      storage.patchRecording(memoryId, { paused: false });
       return 'cancelled';
     },
     async discard(memoryId) {
       if (storage.entry(memoryId)?.place === 'phone') return forget(memoryId);
+      // A queued Send would otherwise win the race when the connection returns.
+      const queued = timingIsLocal(memoryId) && storage.entry(memoryId)?.choice;
+      if (queued) storage.patch(memoryId, { choice: null });
       await onServer(memoryId, async () => {
         await remote.call('deleteMemory', { memoryId });
         forget(memoryId);
+      }).catch((error: unknown) => {
+        if (queued) throw untilOnline('it is a draft, and will not go out');
+        holdBack(memoryId, error);
       });
     },
     async copy(memoryId) {

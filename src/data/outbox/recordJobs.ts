@@ -4,7 +4,10 @@ import { recordKey, type OutboxContext } from './context';
 import { draftOf } from './draft';
 import type { Job } from './jobRunner';
 import { refusalMessage } from './refusals';
-import type { MemoryEntry } from './state';
+import type { Choice, MemoryEntry } from './state';
+
+/** A choice that waited longer than this for a connection may have been overtaken. */
+const FRESH_CHOICE_MS = 10_000;
 
 /** Brings the server's draft up to date with the entry's changes. */
 export async function saveChanges({ storage, remote }: OutboxContext, id: string): Promise<void> {
@@ -26,7 +29,7 @@ export async function saveChanges({ storage, remote }: OutboxContext, id: string
 }
 
 /** The people and groups of a memory whose changes are still on this phone. */
-export function awaitedIds({ storage, remote }: OutboxContext, id: string): string[] {
+function awaitedIds({ storage, remote }: OutboxContext, id: string): string[] {
   const { people, groups } = storage.store.getState();
   const audience = {
     personIds: [],
@@ -39,6 +42,17 @@ export function awaitedIds({ storage, remote }: OutboxContext, id: string): stri
   );
 }
 
+/** Whether the owner has since chosen again on another device. Their last word stands. */
+async function isOvertaken(
+  { remote, clock }: OutboxContext,
+  id: string,
+  { chosenAt }: Choice,
+): Promise<boolean> {
+  if (clock() - chosenAt < FRESH_CHOICE_MS) return false;
+  await remote.catchUp(id);
+  return remote.knownMemory(id)?.choices.some((at) => at > chosenAt) ?? false;
+}
+
 async function tellTiming(context: OutboxContext, id: string): Promise<void> {
   const { storage, remote } = context;
   const choice = storage.entry(id)?.choice;
@@ -49,6 +63,10 @@ async function tellTiming(context: OutboxContext, id: string): Promise<void> {
       'Someone it is for could not be saved. Check their details in Storyholders.',
     );
   }
+  const overtaken = await isOvertaken(context, id, choice);
+  const latest = storage.entry(id);
+  if (latest?.choice !== choice || !latest.saved || awaitedIds(context, id).length) return;
+  if (overtaken) return storage.patch(id, { choice: null });
   storage.patch(id, { choice: { ...choice, stage: 'asked' } });
   await storage.save();
   await remote.call('planMemory', {
@@ -59,6 +77,17 @@ async function tellTiming(context: OutboxContext, id: string): Promise<void> {
   });
   if (storage.entry(id)?.choice?.chosenAt === choice.chosenAt)
     storage.patch(id, { choice: { ...choice, stage: 'accepted' } });
+}
+
+/** An entry stays as long as its file does. Words that it kept would hide, then undo, later ones. */
+async function settle(
+  { storage, remote }: OutboxContext,
+  { id, changes, choice }: MemoryEntry,
+): Promise<void> {
+  await remote.catchUp(id);
+  const latest = storage.entry(id);
+  if (latest?.changes === changes && latest.choice === choice)
+    storage.patch(id, { changes: {}, choice: null });
 }
 
 /** The next step in getting a memory's words and timing to the server, if it has one. */
@@ -77,7 +106,10 @@ export function recordJob(context: OutboxContext, entry: MemoryEntry): Job | nul
   });
 
   if (!entry.saved) return step(() => saveChanges(context, id), {});
-  if (!choice || choice.stage === 'accepted') return null;
+  if (!choice || choice.stage === 'accepted') {
+    const lingers = recording?.uploaded === false && (choice ?? Object.keys(entry.changes).length);
+    return lingers ? step(() => settle(context, entry), {}) : null;
+  }
   // The server reads recipients and the sender's name as it sends, so those must arrive first.
   const { refusedIds } = activity.getState();
   const onTheirWay = awaitedIds(context, id).some((recordId) => !refusedIds.includes(recordId));

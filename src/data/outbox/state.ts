@@ -37,6 +37,7 @@ export interface MemoryEntry {
   id: string;
   /** Null for a change to a memory that came from the server. */
   origin: MemoryOrigin | null;
+  /** Only the fields changed here, so that another device's changes are not undone. */
   changes: Partial<MemoryContent>;
   /** The server has `changes` as they now are. */
   saved: boolean;
@@ -69,7 +70,7 @@ export interface OutboxState {
   groups: Record<string, GroupEntry>;
   profile: ProfileChange | null;
   /** Edits to a waiting memory stay here until Save, since it could go out half rewritten. */
-  unsavedEdits: Record<string, MemoryContent>;
+  unsavedEdits: Record<string, Partial<MemoryContent>>;
 }
 
 export const emptyOutbox: OutboxState = {
