@@ -1,8 +1,11 @@
-import { expect, expectAccessible, test } from '../support/browserTest';
+import { DAY } from '@domain/limits';
+
+import { expect, expectAccessible, test, uniqueEmail } from '../support/browserTest';
 import { writeLetter } from '../support/capture';
 import {
   answer,
   button,
+  doubleTap,
   fillCompose,
   openMemory,
   sendAs,
@@ -10,6 +13,7 @@ import {
   shown,
   textbox,
 } from '../support/compose';
+import { stack } from '../support/environment';
 
 test('Send asks for a title and a recipient, and Save keeps a draft without either', async ({
   page,
@@ -128,6 +132,114 @@ test('edits to a waiting memory are kept on the phone, and apply only on Save', 
   await expect
     .poll(() => admin.get('memories', id))
     .toMatchObject({ title: 'The true version', status: 'held' });
+});
+
+test('a double tap on the way into Compose does not send', async ({
+  page,
+  owner,
+  admin,
+  signIn,
+}) => {
+  const ada = await admin.person(owner.id);
+  const { id } = await admin.memory(owner.id, { personIds: [ada.id] });
+  await signIn();
+  await openMemory(page, 'How we met');
+  await doubleTap(page, button(page, 'Choose who and when'), button(page, 'Send'));
+
+  await textbox(page, 'Note').fill('Not yet');
+  await expect
+    .poll(() => admin.get('memories', id))
+    .toMatchObject({ note: 'Not yet', status: 'draft' });
+});
+
+test('someone with only a phone number is out of reach where there is no SMS gateway', async ({
+  page,
+  owner,
+  admin,
+  signIn,
+}) => {
+  await page.route(stack.functionUrl('api'), async (route) => {
+    if (!route.request().postData()?.includes('"capabilities"')) return route.fallback();
+    const response = await route.fetch();
+    const { result } = await response.json();
+    await route.fulfill({ response, json: { result: { ...result, sms: false } } });
+  });
+  const ada = await admin.person(owner.id, { email: null, phone: '+442079460958' });
+  const { id } = await admin.memory(owner.id, { personIds: [ada.id] });
+  await signIn();
+  await openMemory(page, 'How we met');
+  await button(page, 'Edit').click();
+
+  await expect(shown(page, 'cannot send text messages yet. Add an email address.')).toBeVisible();
+  await button(page, 'Send').click();
+  await expect(shown(page, 'No one it is for can be reached')).toBeVisible();
+  expect(await admin.get('memories', id)).toMatchObject({ status: 'draft' });
+
+  await button(page, 'Ada, out of reach').click();
+  await answer(page, 'Ada Lind', 'Edit their details');
+  await textbox(page, 'Email').fill(uniqueEmail());
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Goes out now. Ada gets it by email.')).toBeVisible();
+});
+
+test('Compose follows another device, and undoes none of its changes', async ({
+  page,
+  owner,
+  admin,
+  signIn,
+}) => {
+  const ada = await admin.person(owner.id);
+  const jonas = await admin.person(owner.id, { name: 'Jonas Lind' });
+  const { id } = await admin.memory(owner.id, {
+    status: 'held',
+    milestoneLabel: 'Wedding day',
+    personIds: [ada.id, jonas.id],
+  });
+  await signIn();
+  await openMemory(page, 'How we met');
+  await button(page, 'Edit').click();
+  await textbox(page, 'Title').fill('How we first met');
+
+  const elsewhere = {
+    personIds: [ada.id],
+    text: 'For Ada alone.',
+    status: 'scheduled' as const,
+    sendAt: Date.now() + 30 * DAY,
+  };
+  await admin.update('memories', id, elsewhere);
+  await expect(shown(page, /^Goes out on .* Ada gets it by email/)).toBeVisible();
+  await expect(textbox(page, 'Your words')).toHaveValue(elsewhere.text);
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => admin.get('memories', id))
+    .toMatchObject({ ...elsewhere, title: 'How we first met' });
+});
+
+test('a memory that goes out while it is being edited says so, and the edits become a draft', async ({
+  page,
+  owner,
+  admin,
+  signIn,
+}) => {
+  const ada = await admin.person(owner.id);
+  const { id } = await admin.memory(owner.id, {
+    status: 'scheduled',
+    sendAt: Date.now() + DAY,
+    personIds: [ada.id],
+  });
+  await signIn();
+  await openMemory(page, 'How we met');
+  await button(page, 'Edit').click();
+  await textbox(page, 'Your words').fill('A better ending.');
+
+  await admin.update('memories', id, { sendAt: Date.now() });
+  await admin.sweep();
+  await expect(shown(page, 'This memory was sent while you were editing')).toBeVisible();
+  await button(page, 'Keep as a new draft').click();
+  await expect(page.getByRole('heading', { name: 'Draft' })).toBeVisible();
+  await expect
+    .poll(() => admin.all('memories', { ownerId: owner.id, status: 'draft' }))
+    .toMatchObject([{ text: 'A better ending.', personIds: [ada.id] }]);
 });
 
 test.describe('in Berlin', () => {

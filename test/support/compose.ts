@@ -13,6 +13,18 @@ export function shown(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true }).first();
 }
 
+/** Taps one button and then the one that it brings up, while the page's clock stands still. */
+export async function doubleTap(page: Page, first: Locator, second: Locator) {
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (const target of [first, second]) {
+    await target.waitFor();
+    const { x, y, width, height } = await target.boundingBox();
+    await page.mouse.click(x + width / 2, y + height / 2);
+  }
+  await page.clock.resume();
+}
+
 export async function fillCompose(page: Page, title: string, ...recipients: string[]) {
   await textbox(page, 'Title').fill(title);
   for (const name of recipients) await page.getByRole('checkbox', { name }).click();

@@ -3,6 +3,7 @@ import { formatBytes, formatDuration, kindLabels } from '@domain/format';
 import { failureReasons, linkIsLive, type Delivery } from '@domain/records/delivery';
 import type { Memory } from '@domain/records/memory';
 import { formatAhead, formatDate, formatDateTime } from '@/lib/dates';
+import { dotted } from '@/lib/dotted';
 
 /** "Video · 2:14 · Sent 3 Jan". */
 export function factsLine({
@@ -15,10 +16,10 @@ export function factsLine({
 }: Memory): string {
   const extent = durationSec
     ? formatDuration(durationSec)
-    : kind === 'upload' && sizeBytes && formatBytes(sizeBytes);
+    : kind === 'upload' && sizeBytes !== null && formatBytes(sizeBytes);
   const event =
     status === 'sent' ? `Sent ${formatDate(sentAt ?? createdAt)}` : `Made ${formatDate(createdAt)}`;
-  return [kindLabels[kind], extent, event].filter(Boolean).join(' · ');
+  return dotted(kindLabels[kind], extent, event);
 }
 
 export function isTroubled({ status, failure }: Delivery): boolean {

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
-import { FieldError } from '@/components/FieldError';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -13,7 +12,7 @@ import { useAppNavigation } from '@/lib/routes';
 import { spacing } from '@/lib/tokens';
 import { useCompose } from '../hooks/useCompose';
 import { AudienceFields } from './AudienceFields';
-import { Outcome } from './Outcome';
+import { ComposeFooter } from './ComposeFooter';
 import { PreviewButton } from './PreviewButton';
 import { TimingOptions } from './TimingOptions';
 import { WordsFields } from './WordsFields';
@@ -27,7 +26,7 @@ export function ComposeForm({
 }): ReactElement {
   const navigation = useAppNavigation();
   const compose = useCompose(memory);
-  const { form, when, routes, sendable, finish, problem } = compose;
+  const { form, when, routes, sendable, finish } = compose;
   const [wasDraft] = useState(memory.status === 'draft');
   const sendsNow = sendable && when.fields.mode === 'now';
 
@@ -55,20 +54,7 @@ export function ComposeForm({
           }
         />
       }
-      footer={
-        <>
-          {sendable ? (
-            <Outcome when={when} routes={routes} problem={problem} />
-          ) : (
-            <FieldError message={problem} />
-          )}
-          <Button
-            label={sendsNow ? 'Send' : 'Save'}
-            busy={finish.busy}
-            onPress={() => void finish.run(sendable ? 'chosen' : 'draft')}
-          />
-        </>
-      }
+      footer={<ComposeFooter memory={memory} compose={compose} />}
     >
       {memory.pending?.problem ? (
         <Notice tone="danger" message={memory.pending.problem} style={styles.notice} />

@@ -7,8 +7,8 @@ import { Button } from '@/components/Button';
 import type { MemoryView } from '@/data/memories/memoryView';
 import { usePreview } from '@/data/memories/usePreview';
 import { spacing } from '@/lib/tokens';
+import { storable } from '../content';
 import type { Compose } from '../hooks/useCompose';
-import { storable } from '../hooks/useContentForm';
 
 export function PreviewButton({
   memory,

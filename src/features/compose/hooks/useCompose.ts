@@ -1,8 +1,8 @@
 import { limits } from '@domain/limits';
-import { isWhole } from '@domain/records/memory';
+import { isWhole, type MemoryContent } from '@domain/records/memory';
 import { Refusal } from '@domain/refusal';
 import { plural } from '@domain/text';
-import type { Timing } from '@domain/timing';
+import { isUnsent, type Timing } from '@domain/timing';
 import { useWatch } from 'react-hook-form';
 import { useStore } from 'zustand';
 import type { Question } from '@/components/useConfirm';
@@ -13,7 +13,8 @@ import { useAction, type RunningAction } from '@/data/server/useAction';
 import { useCapabilities } from '@/data/server/useCapabilities';
 import { useOutbox } from '@/data/session/session';
 import { useAppNavigation } from '@/lib/routes';
-import { storable, useContentForm, type ContentForm } from './useContentForm';
+import { editsIn, storable } from '../content';
+import { useContentForm, type ContentForm } from './useContentForm';
 import { useTimingForm, type TimingForm } from './useTimingForm';
 
 export interface Compose {
@@ -24,6 +25,8 @@ export interface Compose {
   sendable: boolean;
   /** Sends, schedules or holds it as chosen, or with 'draft' only keeps it. */
   finish: RunningAction<['chosen' | 'draft']>;
+  /** Set where the memory was sent or cancelled while it was being edited. */
+  keepAsDraft: RunningAction<[]> | null;
   /** What stands in the way, said by the button because its field may be out of sight. */
   problem: string | null;
 }
@@ -62,26 +65,45 @@ export function useCompose(memory: MemoryView): Compose {
     () => outbox.keepUnsaved(memory.id, null),
   );
 
-  async function save(timing: Timing | 'unchanged'): Promise<void> {
+  function checkedContent(): MemoryContent {
     const content = storable(form.getValues(), memory);
-    if (!content) {
-      await form.trigger();
-      throw new Refusal(
-        'invalid-argument',
-        'Something above is too long. Shorten it, and save again.',
-      );
-    }
-    if (timing === 'unchanged') outbox.edit(memory.id, content);
-    else await outbox.plan(memory.id, timing, content);
+    if (content) return content;
+    void form.trigger();
+    throw new Refusal(
+      'invalid-argument',
+      'Something above is too long. Shorten it, and save again.',
+    );
+  }
+
+  function leaveFor(memoryId: string): void {
     outbox.keepUnsaved(memory.id, null);
     outbox.wake();
     allowLeaving();
-    navigation.popTo('Memory', { memoryId: memory.id });
+    navigation.popTo('Memory', { memoryId });
   }
+
+  async function save(timing: Timing | 'unchanged'): Promise<void> {
+    checkedContent();
+    const edits = editsIn(form.getValues(), memory);
+    if (timing === 'unchanged') {
+      if (edits) outbox.edit(memory.id, edits);
+    } else {
+      // It goes to those named over the button, whatever this phone has yet to hear of.
+      await outbox.plan(memory.id, timing, { ...edits, personIds, groupIds, channels });
+    }
+    leaveFor(memory.id);
+  }
+
+  const copy = useAction(async () => {
+    const content = checkedContent();
+    const copyId = await outbox.copy(memory.id);
+    outbox.edit(copyId, content);
+    leaveFor(copyId);
+  });
 
   const finish = useAction(
     async (how: 'chosen' | 'draft') => {
-      if (how === 'draft') return save({ mode: 'draft' });
+      if (how === 'draft') return save('unchanged');
       const timing = isDraft || when.changed ? when.check() : 'unchanged';
       await form.handleSubmit(() =>
         timing && !audienceProblem(routes) ? save(timing) : undefined,
@@ -91,5 +113,6 @@ export function useCompose(memory: MemoryView): Compose {
   );
 
   const problem = finish.error ?? (form.formState.isSubmitted ? audienceProblem(routes) : null);
-  return { form, when, routes, sendable, finish, problem };
+  const keepAsDraft = isUnsent(memory.status) || finish.busy ? null : copy;
+  return { form, when, routes, sendable, finish, keepAsDraft, problem };
 }

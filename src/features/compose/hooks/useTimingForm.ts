@@ -16,7 +16,7 @@ export interface TimingForm {
   fields: TimingFields;
   change: (fields: Partial<TimingFields>) => void;
   timing: Timing;
-  /** It differs from what the form opened with. */
+  /** It differs from the memory's own. */
   changed: boolean;
   errors: { label?: string; date?: string };
   /** The timing if it can be chosen right now. Otherwise null, with `errors` saying why. */
@@ -38,8 +38,12 @@ function timingFrom({ mode, dateAt, label, milestoneAt }: TimingFields): Timing 
 }
 
 export function useTimingForm(memory: Memory): TimingForm {
-  const [opened] = useState(() => fieldsFor(timingOf(memory)));
-  const [fields, setFields] = useState(opened);
+  const current = timingOf(memory);
+  const [saved, setSaved] = useState(() => fieldsFor(current));
+  // It follows another device, but not back to a draft, where Save would turn into Send.
+  if (current.mode !== 'draft' && !shallow(current, timingFrom(saved)))
+    setSaved(fieldsFor(current));
+  const [fields = saved, setFields] = useState<TimingFields>();
   const [errors, setErrors] = useState<TimingForm['errors']>({});
   const timing = timingFrom(fields);
 
@@ -47,7 +51,7 @@ export function useTimingForm(memory: Memory): TimingForm {
     fields,
     timing,
     errors,
-    changed: !shallow(timing, timingFrom(opened)),
+    changed: !shallow(timing, timingFrom(saved)),
     change(changes) {
       const next = { ...fields, ...changes };
       setFields(next);

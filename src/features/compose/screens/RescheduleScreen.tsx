@@ -1,3 +1,4 @@
+import { isUnsent } from '@domain/timing';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
@@ -33,20 +34,21 @@ function RescheduleForm({
     },
     { inline: true },
   );
+  const tooLate = isUnsent(memory.status) ? null : `This memory has already been ${memory.status}.`;
 
   return (
     <Screen
       header={<TopBar title="Reschedule" onClose={onDone} />}
       footer={
         <>
-          <Outcome when={when} routes={routes} problem={save.error} />
+          <Outcome when={when} routes={routes} problem={save.error ?? tooLate} />
           <Button label="Save" busy={save.busy} onPress={() => void save.run()} />
         </>
       }
     >
       <Row leading={<MemoryCover memory={memory} size={56} />} title={memory.title} />
       <SectionLabel>When</SectionLabel>
-      <TimingOptions when={when} routes={routes} />
+      <TimingOptions offerNow={memory.sendsOnArrival} when={when} routes={routes} />
     </Screen>
   );
 }

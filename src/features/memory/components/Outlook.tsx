@@ -1,18 +1,22 @@
 import { formatLongDate } from '@domain/format';
-import type { Memory } from '@domain/records/memory';
+import { isWhole } from '@domain/records/memory';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
+import type { MemoryView } from '@/data/memories/memoryView';
+import type { Route } from '@/data/people/useRoutes';
 import { useAnnouncement } from '@/lib/announce';
 import { formatAhead, formatTime } from '@/lib/dates';
 import { spacing } from '@/lib/tokens';
 import { useNow } from '@/lib/useNow';
 
 function outlookOf(
-  { status, sendAt, milestoneLabel, sendsOnArrival }: Memory,
+  memory: MemoryView,
+  reachesAnyone: boolean,
   now: number,
 ): [label: string, headline: string | null, detail: string] {
+  const { status, sendAt, milestoneLabel, sendsOnArrival, mediaProblem, pending } = memory;
   if (status === 'cancelled')
     return ['Cancelled', null, 'It will not go out. It is kept here, and you can use it again.'];
   if (status === 'draft')
@@ -21,9 +25,18 @@ function outlookOf(
       null,
       'Only you can see it. It stays here until you choose who gets it, and when.',
     ];
+  if (mediaProblem) return ['Not sent', null, 'It cannot go out unless its file goes through.'];
   if (sendsOnArrival) return ['On its way', null, 'It goes out as soon as it has uploaded.'];
   if (sendAt === null)
     return ['Held for', milestoneLabel, 'No date yet. It stays here until you send it.'];
+  if (sendAt <= now && (!isWhole(memory) || pending?.waiting))
+    return [
+      'Was due on',
+      formatLongDate(sendAt),
+      'Its time has passed, so it goes out as soon as it has uploaded.',
+    ];
+  if (!reachesAnyone)
+    return ['Scheduled for', formatLongDate(sendAt), 'As things stand, it would reach no one.'];
   const time = `at ${formatTime(sendAt)}, ${formatAhead(sendAt, now)}.`;
   return milestoneLabel
     ? ['Scheduled for', milestoneLabel, `It goes out on ${formatLongDate(sendAt)} ${time}`]
@@ -31,8 +44,18 @@ function outlookOf(
 }
 
 /** What lies ahead for a memory that has not been sent. */
-export function Outlook({ memory }: { memory: Memory }): ReactElement {
-  const [label, headline, detail] = outlookOf(memory, useNow());
+export function Outlook({
+  memory,
+  routes,
+}: {
+  memory: MemoryView;
+  routes: readonly Route[];
+}): ReactElement {
+  const [label, headline, detail] = outlookOf(
+    memory,
+    routes.some(({ channel }) => channel),
+    useNow(),
+  );
   useAnnouncement(`${label} ${headline ?? ''}`);
   return (
     <>

@@ -13,7 +13,7 @@ import { useImageSource } from '@/data/views/useImageSource';
 import { useOnline } from '@/lib/network';
 import { DarkSurface } from '@/lib/theme';
 import { fixed, spacing } from '@/lib/tokens';
-import { useMediaUri } from '../hooks/useMediaUri';
+import { hasFile, useMediaUri } from '../hooks/useMediaUri';
 import { Heading } from './Heading';
 
 interface PictureHeroProps {
@@ -66,7 +66,12 @@ export function PictureHero({ memory, onBack, onMore }: PictureHeroProps): React
           <GlassButton icon="chevron-back" label="Back" onPress={onBack} />
           <GlassButton icon="ellipsis-horizontal" label="More" onPress={onMore} />
         </View>
-        {photo ? (
+        {!hasFile(memory) ? (
+          <View style={size}>
+            {poster}
+            {caption}
+          </View>
+        ) : photo ? (
           <View style={size}>
             <Pressable
               role="button"

@@ -6,7 +6,7 @@ import type { MemoryView } from '@/data/memories/memoryView';
 import { useAction } from '@/data/server/useAction';
 import { spacing } from '@/lib/tokens';
 import { useServices } from '@/services/services';
-import { useMediaUri } from '../hooks/useMediaUri';
+import { hasFile, useMediaUri } from '../hooks/useMediaUri';
 import { Heading } from './Heading';
 import { Letter } from './Letter';
 
@@ -32,7 +32,7 @@ export function PlainHero({ memory }: { memory: MemoryView }): ReactElement {
   return (
     <View style={styles.hero}>
       <Heading memory={memory} />
-      {memory.kind === 'audio' && (
+      {memory.kind === 'audio' && hasFile(memory) && (
         <AudioPlayer getUri={getUri} waveform={memory.waveform} durationSec={memory.durationSec} />
       )}
       {memory.kind === 'text' && <Letter text={memory.text ?? ''} />}

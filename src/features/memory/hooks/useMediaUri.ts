@@ -2,6 +2,11 @@ import { Refusal } from '@domain/refusal';
 import type { MemoryView } from '@/data/memories/memoryView';
 import { useServices } from '@/services/services';
 
+/** False while the file is only on another of the owner's devices. */
+export function hasFile({ pending, mediaKey }: MemoryView): boolean {
+  return Boolean(mediaKey ?? pending?.filePath);
+}
+
 /** Gives a fresh address for the memory's file: this phone's copy while there is one. */
 export function useMediaUri({ pending, mediaKey }: MemoryView): () => Promise<string> {
   const { files, mediaStore } = useServices();

@@ -30,6 +30,7 @@ export function useUploadStatus(memory: MemoryView): Status | null {
     navigation.popTo('Memory', { memoryId: await outbox.rescue(id) }),
   );
   const retry = { label: 'Try again', onPress: () => outbox.retry(id) };
+  const pause = { label: 'Cancel upload', onPress: () => outbox.pause(id) };
   const asDraft = {
     label: 'Keep as a new draft',
     busy: rescue.busy,
@@ -41,7 +42,7 @@ export function useUploadStatus(memory: MemoryView): Status | null {
     const tooLate = !isUnsent(memory.status) && !pending.fileWaiting;
     const actions = tooLate
       ? [asDraft, { label: 'Discard the changes', onPress: () => outbox.forget(id) }]
-      : [retry, asDraft];
+      : [retry, ...(pending.onServer ? [] : [asDraft])];
     return {
       title: 'It did not go through',
       message: `${pending.problem} Nothing on this phone was removed.`,
@@ -56,19 +57,26 @@ export function useUploadStatus(memory: MemoryView): Status | null {
       actions: [{ ...retry, label: 'Resume upload' }],
     };
   }
-  if (progress !== undefined) {
+  if (progress !== undefined && online) {
     return {
       title: label,
       progress,
       message: 'It stays on this phone until all of it has arrived. Keep Tillthen open.',
-      actions: [{ label: 'Cancel upload', onPress: () => outbox.pause(id) }],
+      // Once the server has every part, stopping here would no longer stop it.
+      actions: progress < 1 ? [pause] : [],
     };
   }
   if (pending?.fileWaiting && !media)
     return { title: waiting, message: NO_MEDIA_STORE, actions: [] };
   if (pending?.waiting && memory.status !== 'sent') {
-    const message = `It is safe on this phone, and goes up by itself once ${online ? 'Tillthen answers' : 'you are back online'}.`;
-    return { title: waiting, message, actions: online ? [retry] : [] };
+    const once = online ? 'once Tillthen answers' : 'once you are back online';
+    const message = pending.editsWaiting
+      ? `Your changes are safe on this phone, and go up by themselves ${once}. Should it go out before then, it goes without them.`
+      : `It is safe on this phone, and goes up by itself ${once}.`;
+    const actions = [online && retry, pending.fileWaiting && pause].filter(
+      (action) => action !== false,
+    );
+    return { title: waiting, message, actions };
   }
   if (memory.mediaProblem)
     return {

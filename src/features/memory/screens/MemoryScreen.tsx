@@ -65,7 +65,11 @@ function MemoryDetail({
       <View style={styles.body}>
         <UploadStatus memory={memory} />
         <Story memory={memory} />
-        {status === 'sent' ? <Deliveries memoryId={id} /> : <Outlook memory={memory} />}
+        {status === 'sent' ? (
+          <Deliveries memoryId={id} />
+        ) : (
+          <Outlook memory={memory} routes={routes} />
+        )}
         {(isWaiting(status) || (status === 'draft' && routes.length > 0)) && (
           <Recipients routes={routes} groupIds={memory.groupIds} />
         )}
