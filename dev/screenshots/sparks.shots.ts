@@ -1,7 +1,7 @@
 import { DAY, limits } from '@domain/limits';
 
 import { button, textbox } from '../../test/support/compose';
-import { openTab, sheetAtRest } from '../../test/support/storyholders';
+import { openTab } from '../../test/support/storyholders';
 import { scene } from './scene';
 
 scene('Sparks on first use', async ({ page, signIn, shot }) => {
@@ -25,7 +25,6 @@ scene('asking a family', async ({ page, admin, owner, signIn, shot }) => {
   await page.getByRole('checkbox').first().click();
   await shot('spark-new');
   await button(page, 'Browse all ideas').click();
-  await sheetAtRest(page);
   await shot('spark-ideas');
 });
 

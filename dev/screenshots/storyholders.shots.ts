@@ -1,13 +1,7 @@
 import { limits } from '@domain/limits';
 
 import { answer, button, textbox } from '../../test/support/compose';
-import {
-  giveContacts,
-  openImport,
-  openTab,
-  row,
-  sheetAtRest,
-} from '../../test/support/storyholders';
+import { giveContacts, openImport, openTab, row } from '../../test/support/storyholders';
 import { scene } from './scene';
 
 scene('the first Storyholder', async ({ page, signIn, shot }) => {
@@ -22,7 +16,6 @@ scene('the first Storyholder', async ({ page, signIn, shot }) => {
   await button(page, 'Save').click();
   await shot('person-edit-errors');
   await page.getByRole('button', { name: 'change country' }).click();
-  await sheetAtRest(page);
   await shot('person-edit-country');
 });
 

@@ -76,6 +76,7 @@ const useStyles = makeStyles(({ colors }) => ({
     maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: radii.pill,
+    outlineOffset: sizes.ringGap,
   },
   busy: { opacity: 0.8 },
   pill: {

@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { useTheme } from '@/lib/theme';
 import { radii, spacing } from '@/lib/tokens';
 import { Button } from './Button';
+import { DoubleTapShield } from './DoubleTapShield';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useAsking, type Question } from './useConfirm';
@@ -49,6 +50,8 @@ function ConfirmDialog({ question, settle }: ConfirmDialogProps): ReactElement {
     >
       <Dialog
         visible
+        // Its backdrop would otherwise take keyboard focus, where nobody can see it.
+        dismissable={false}
         onDismiss={decline}
         style={[styles.dialog, { backgroundColor: colors.raised }]}
       >
@@ -57,15 +60,17 @@ function ConfirmDialog({ question, settle }: ConfirmDialogProps): ReactElement {
             {title}
           </Text>
           {message ? <Text tone="quiet">{message}</Text> : null}
-          <View style={styles.buttons}>
-            <Button
-              label={confirmLabel}
-              variant={danger ? 'danger' : 'primary'}
-              onPress={() => setAnswer(true)}
-            />
-            <Button label={cancelLabel} variant="quiet" onPress={decline} />
-          </View>
         </ScrollView>
+        <View style={styles.buttons}>
+          {/* First, though drawn last, so that focus starts on the harmless answer. */}
+          <Button label={cancelLabel} variant="quiet" onPress={decline} />
+          <Button
+            label={confirmLabel}
+            variant={danger ? 'danger' : 'primary'}
+            onPress={() => setAnswer(true)}
+          />
+          <DoubleTapShield />
+        </View>
       </Dialog>
     </Overlay>
   );
@@ -80,6 +85,11 @@ const styles = StyleSheet.create({
     marginHorizontal: 0,
     borderRadius: radii.lg,
   },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
-  buttons: { gap: spacing.xs, marginTop: spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  buttons: {
+    flexDirection: 'column-reverse',
+    gap: spacing.xs,
+    margin: spacing.xl,
+    marginBottom: spacing.md,
+  },
 });

@@ -47,5 +47,5 @@ export function IconButton({
 const useStyles = makeStyles(({ colors }) => ({
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   outline: { borderWidth: 1, borderColor: colors.outline },
-  filled: { backgroundColor: colors.ink },
+  filled: { backgroundColor: colors.ink, outlineOffset: sizes.ringGap },
 }));

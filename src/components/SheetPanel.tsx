@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { ReduceMotion, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -13,6 +13,8 @@ import { Text } from './Text';
 
 const FULL_HEIGHT = ['100%'];
 const SLIDE = { duration: durations.slide };
+// A browser scrolls hidden overflow to reach a focused control, which would cut the title off.
+const UNSCROLLABLE: object = Platform.OS === 'web' ? { overflowX: 'clip', overflowY: 'clip' } : {};
 
 export interface SheetPanelProps {
   visible: boolean;
@@ -81,12 +83,13 @@ export function SheetPanel({
             enableDynamicSizing={!tall}
             enableContentPanningGesture={!tall}
             enableOverDrag={false}
-            // Any other value pads the panel past the screen's edge, where focus could scroll it.
+            // Any other value pads the panel past the screen's edge.
             overDragResistanceFactor={0}
             enablePanDownToClose
             onClose={visible ? onClose : undefined}
             backgroundComponent={null}
             handleComponent={Handle}
+            containerStyle={UNSCROLLABLE}
             style={styles.panel}
           >
             {tall ? (

@@ -80,7 +80,15 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 
 
 export const radii = { sm: 12, md: 16, lg: 24, pill: 999 } as const;
 
-export const sizes = { touch: 44, button: 54, smallButton: 36, fab: 58, overlay: 480 } as const;
+export const sizes = {
+  /** Between a control and its focus ring, which would not show against ink. */
+  ringGap: 3,
+  touch: 44,
+  button: 54,
+  smallButton: 36,
+  fab: 58,
+  overlay: 480,
+} as const;
 
 export const shadows = { floating: '0 6px 18px rgba(0, 0, 0, 0.24)' } as const;
 
@@ -130,3 +138,8 @@ export const typography = {
     fontVariant: ['tabular-nums'],
   },
 } satisfies Record<string, TextStyle>;
+
+/** How far the phone's text setting may enlarge type. What is already large grows less. */
+export function mostGrowth(fontSize: number): number {
+  return fontSize < 20 ? 2 : 1.5;
+}

@@ -34,7 +34,3 @@ export async function askFor(page: Page, prompt: string, ...recipients: string[]
   await button(page, 'Send').click();
   await expect(page.getByRole('heading', { name: prompt })).toBeVisible();
 }
-
-/** Resizing the window under a sheet that is still sliding in leaves it out of place. */
-export const sheetAtRest = (page: Page) =>
-  button(page.getByRole('dialog'), 'Close').click({ trial: true });

@@ -10,7 +10,7 @@ import { recipientWords, whenWords } from '@/data/views/memoryWords';
 import { useStanding } from '@/data/views/useStanding';
 import { spoken } from '@/lib/announce';
 import { useAppNavigation } from '@/lib/routes';
-import { radii, spacing } from '@/lib/tokens';
+import { radii, sizes, spacing } from '@/lib/tokens';
 import { CoverMarks } from './CoverMarks';
 
 interface MemoryCardProps {
@@ -51,6 +51,10 @@ export const MemoryCard = memo(function MemoryCard({
 });
 
 const styles = StyleSheet.create({
-  card: { borderTopLeftRadius: radii.md, borderTopRightRadius: radii.md, outlineOffset: 2 },
+  card: {
+    borderTopLeftRadius: radii.md,
+    borderTopRightRadius: radii.md,
+    outlineOffset: sizes.ringGap,
+  },
   title: { marginTop: spacing.sm, textAlign: 'left' },
 });

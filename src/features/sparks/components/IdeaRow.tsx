@@ -27,6 +27,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
+    outlineOffset: sizes.ringGap,
   },
   prompt: { fontSize: 21, lineHeight: 26 },
 }));
