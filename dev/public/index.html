@@ -14,7 +14,13 @@
       html {
         overflow: hidden;
         color-scheme: light dark;
+        /* As a phone sets type. Hinting would round the spaces between small words away. */
+        text-rendering: geometricPrecision;
         background: color-mix(in srgb, CanvasText 9%, Canvas);
+      }
+      /* A phone's scroll bars take no room from the page. */
+      * {
+        scrollbar-width: none;
       }
       #root {
         display: flex;

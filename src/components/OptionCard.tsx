@@ -42,7 +42,9 @@ export function OptionCard({
       >
         <IconDisc icon={icon} size={36} />
         <View style={styles.words}>
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong" tone={rest.disabled ? 'quiet' : 'ink'}>
+            {title}
+          </Text>
           {subtitle ? (
             <Text variant="caption" tone="quiet">
               {subtitle}
@@ -66,6 +68,8 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
     borderRadius: radii.md,
+    // Not faded when disabled, since its subtitle then says why.
+    opacity: 1,
   },
   words: { flex: 1 },
   body: { gap: spacing.sm, paddingHorizontal: 14, paddingBottom: 14 },

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TextInput, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, useTheme } from '@/lib/theme';
 import { fonts, radii, sizes, spacing, typography } from '@/lib/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 const MAX_QUERY_LENGTH = 200;
+const LABEL_FITS_UP_TO = 1.3;
 
 interface SearchFieldProps {
   /** Both the placeholder and the spoken label. */
@@ -18,6 +19,7 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText, style }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const largeText = useWindowDimensions().fontScale > LABEL_FITS_UP_TO;
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.well, focused && styles.focused, style]}>
@@ -25,7 +27,7 @@ export function SearchField({ label, value, onChangeText, style }: SearchFieldPr
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={largeText ? 'Search' : label}
         placeholderTextColor={colors.quiet}
         cursorColor={colors.ink}
         value={value}

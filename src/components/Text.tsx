@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { useTheme } from '@/lib/theme';
-import { typography } from '@/lib/tokens';
+import { mostGrowth, typography } from '@/lib/tokens';
 
 export type TextVariant = keyof typeof typography;
 export type Tone = 'ink' | 'quiet' | 'danger' | 'onInk';
@@ -27,7 +27,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <PaperText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostGrowth(typography[variant].fontSize)}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       style={[

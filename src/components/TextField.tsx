@@ -9,11 +9,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { makeStyles, useTheme } from '@/lib/theme';
-import { fonts, radii, sizes, spacing, typography } from '@/lib/tokens';
+import { fonts, mostGrowth, radii, sizes, spacing, typography } from '@/lib/tokens';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 const COUNT_FROM = 0.8;
+const TITLE_SIZE = 24;
 // A phone grows a multiline field with its text; a browser has to be told.
 const GROWING: object = Platform.OS === 'web' ? { fieldSizing: 'content' } : {};
 
@@ -63,7 +64,9 @@ export function TextField({
         placeholderTextColor={colors.quiet}
         cursorColor={colors.ink}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={variant === 'title' ? mostGrowth(TITLE_SIZE) : 2}
+        // Moving on to the next field would otherwise drop the keyboard and raise it again.
+        submitBehavior={input.enterKeyHint === 'next' ? 'submit' : undefined}
         {...input}
         onFocus={(event) => {
           setFocused(true);
@@ -127,7 +130,7 @@ const useStyles = makeStyles(({ colors }) => ({
   title: {
     paddingVertical: spacing.xs,
     fontFamily: fonts.semibold,
-    fontSize: 24,
+    fontSize: TITLE_SIZE,
     borderBottomWidth: 1,
     borderColor: colors.ink,
   },

@@ -55,7 +55,12 @@ export function ToastHost(): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  frame: { maxWidth: sizes.overlay, paddingHorizontal: spacing.gutter, pointerEvents: 'none' },
+  // Clear of the buttons in the screen's top corners.
+  frame: {
+    maxWidth: sizes.overlay,
+    paddingHorizontal: sizes.touch + spacing.md,
+    pointerEvents: 'none',
+  },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Wordmark } from '@/components/Wordmark';
 import { useAppNavigation } from '@/lib/routes';
-import { radii, sizes, spacing } from '@/lib/tokens';
+import { radii, sizes, spacing, typography } from '@/lib/tokens';
 import { OwnerAvatar } from './OwnerAvatar';
 
 const AVATAR = 34;
@@ -32,7 +32,7 @@ export function TabHeader({
         </Touchable>
       </View>
       <View style={styles.line}>
-        <Text variant="title" heading={1} maxFontSizeMultiplier={1.5}>
+        <Text variant="title" heading={1} style={styles.title}>
           {title}
         </Text>
         <View style={styles.actions}>{actions}</View>
@@ -52,6 +52,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     minHeight: sizes.touch,
   },
+  // Keeps the title in its place when the actions wrap below it.
+  title: { paddingVertical: (sizes.touch - typography.title.lineHeight) / 2 },
   avatar: { padding: AVATAR_MARGIN, marginRight: -AVATAR_MARGIN, borderRadius: radii.pill },
   actions: {
     flexDirection: 'row',

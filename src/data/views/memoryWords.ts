@@ -8,6 +8,7 @@ import type { Directory } from '../people/directory';
 
 const MOST_NAMES = 2;
 const LONGEST_NAME = 24;
+const LONGEST_MILESTONE = 40;
 
 /** "Family", "Ada and Jonas", "Ada and 3 others". Empty where nobody chosen still exists. */
 export function audienceWords(
@@ -37,5 +38,6 @@ export function recipientWords(memory: Memory, directory: Directory): string {
 export function whenWords(memory: Memory, now?: number): string {
   const { status, sendAt, milestoneLabel, sendsOnArrival, createdAt } = memory;
   if (!isWaiting(status) || sendsOnArrival) return formatDay(createdAt, now);
-  return sendAt === null ? (milestoneLabel ?? 'No date yet') : formatDay(sendAt, now);
+  if (sendAt !== null) return formatDay(sendAt, now);
+  return shorten(milestoneLabel ?? 'No date yet', LONGEST_MILESTONE);
 }

@@ -22,7 +22,7 @@ export function addressLine({ email, phone }: PersonContent): string {
 }
 
 /** "Birthday in 5 weeks", or null while it is further off. */
-export function birthdayLine(person: Person, now = Date.now()): string | null {
+function birthdayLine(person: Person, now = Date.now()): string | null {
   const birthday = readBirthday(person.birthday);
   if (!birthday) return null;
   const today = new Date(now).setHours(0, 0, 0, 0);
@@ -31,7 +31,7 @@ export function birthdayLine(person: Person, now = Date.now()): string | null {
   return `Birthday ${next === today ? 'today' : formatAhead(next, today)}`;
 }
 
-export function tallyLine(tally: Tally | undefined): string | null {
+function tallyLine(tally: Tally | undefined): string | null {
   if (!tally) return null;
   const memories = plural(tally.memories, 'memory', 'memories');
   if (tally.waiting === tally.memories) return `${memories} waiting`;

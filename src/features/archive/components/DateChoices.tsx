@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { spacing } from '@/lib/tokens';
 import { useServices } from '@/services/services';
 import { dayRange, rangeShortcuts, type DayRange } from '../model/dayRange';
 
+const DATE_WIDTH = 150;
 const ENDS = [
   { end: 'from', label: 'From' },
   { end: 'to', label: 'To' },
@@ -21,6 +22,7 @@ interface DateChoicesProps {
 
 export function DateChoices({ value, onChange, earliest, now }: DateChoicesProps): ReactElement {
   const { DateTimeField } = useServices();
+  const { fontScale } = useWindowDimensions();
   // Kept as typed, so that the fields do not swap while From is for a moment after To.
   const [typed, setTyped] = useState<DayRange | null>(null);
   const shown = typed ?? value ?? { from: earliest, to: now };
@@ -51,7 +53,7 @@ export function DateChoices({ value, onChange, earliest, now }: DateChoicesProps
       </View>
       <View style={[styles.wrap, styles.ends]}>
         {ENDS.map(({ end, label }) => (
-          <View key={end} style={styles.end}>
+          <View key={end} style={[styles.end, { flexBasis: DATE_WIDTH * fontScale }]}>
             <Text aria-hidden variant="label" tone="quiet">
               {label}
             </Text>
@@ -75,5 +77,5 @@ const styles = StyleSheet.create({
   choices: { gap: spacing.md },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   ends: { rowGap: spacing.md },
-  end: { flexGrow: 1, flexBasis: 150, gap: 6 },
+  end: { flexGrow: 1, flexShrink: 1, gap: 6 },
 });

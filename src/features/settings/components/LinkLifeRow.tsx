@@ -21,7 +21,7 @@ export function LinkLifeRow({ days, onChange }: LinkLifeRowProps): ReactElement 
         onPress={() => setChoosing(true)}
       />
       <MenuSheet
-        title="Links sent from now on expire"
+        title="When do new links expire?"
         visible={choosing}
         onClose={() => setChoosing(false)}
         items={[...new Set([...CHOICES, days])].map((choice) => ({

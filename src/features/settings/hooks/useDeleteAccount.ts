@@ -44,7 +44,7 @@ export function useDeleteAccount(): Deletion {
       // The deletion mark can end the session before the answer comes, and another may have begun.
       if ((auth.currentUser?.uid ?? uid) !== uid) return;
       await wipeAndSignOut();
-      showToast('Your account has been deleted.', 'success');
+      showToast('Your account has been deleted');
     },
   };
 }

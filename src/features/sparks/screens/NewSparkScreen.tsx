@@ -34,7 +34,7 @@ export function NewSparkScreen(props: ScreenProps<'NewSpark'>): ReactElement {
         <FieldError message={spark.error} />
       ) : (
         <Text variant="caption" tone="quiet" center>
-          {`${reached || 'Whoever you ask'} will get a private link, and ${limits.inviteLifeMs / DAY} days to answer.`}
+          {`${reached || 'They'} will get a private link, and ${limits.inviteLifeMs / DAY} days to answer.`}
         </Text>
       )}
       <Button label="Send" icon="paper-plane-outline" onPress={spark.send} busy={spark.busy} />

@@ -80,6 +80,8 @@ export function PersonFields({ control, focus, personId }: PersonFieldsProps): R
         hint={sms ? null : 'Texts cannot be sent yet, so a number alone will not reach them.'}
         country={country.value}
         onChangeCountry={country.onChange}
+        enterKeyHint="next"
+        onSubmitEditing={() => focus('birthday')}
       />
       <FormField
         control={control}

@@ -8,7 +8,7 @@ import {
   type PersonFormResult,
   type PersonFormValues,
 } from '@domain/contacts/forms';
-import type { Group } from '@domain/records/person';
+import type { Group, Person } from '@domain/records/person';
 import { deviceCountry } from '@/components/phone/deviceCountry';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
 import { useDirectory } from '@/data/people/useDirectory';
@@ -71,7 +71,10 @@ export function usePersonForm(
     const groupsById = new Map(directory.groupsById);
     for (const group of regrouped(directory.groups, id, opened.groupIds, chosen))
       groupsById.set(group.id, group);
-    const peopleById = replacing(directory.peopleById, id, { id, name: person.name });
+    const peopleById = replacing<Pick<Person, 'id' | 'name'>>(directory.peopleById, id, {
+      id,
+      name: person.name,
+    });
     if (!(await agreesTo({ peopleById, groupsById }))) return;
 
     // A double tap would otherwise add them twice.
