@@ -4,7 +4,7 @@ const typescript = require('typescript-eslint');
 
 const importDirections = require('./scripts/importDirections');
 
-const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**', '**/*.shots.ts'];
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**', 'dev/screenshots/**'];
 
 module.exports = defineConfig(
   globalIgnores(['**/build', '**/.expo', '.data', 'android', 'ios', 'test-results']),
