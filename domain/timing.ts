@@ -3,7 +3,7 @@ import { DAY, limits } from './limits';
 import type { Memory, MemoryStatus } from './records/memory';
 import { typedLine } from './text';
 
-export const milestoneField = typedLine('A milestone', limits.milestoneLabel).refine(
+const milestoneField = typedLine('A milestone', limits.milestoneLabel).refine(
   Boolean,
   'Name the milestone',
 );

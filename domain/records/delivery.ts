@@ -47,7 +47,7 @@ export const deliverySchema = z.object({
 
 export type Delivery = z.infer<typeof deliverySchema>;
 
-/** A message from Tillthen itself. Once it has gone, only its id is kept, to know a repeat by. */
+/** A message from Tillthen itself. Once sent it loses its words, and stays to know a repeat by. */
 export const noticeSchema = z.object({
   ...owned,
   ...dispatched,
@@ -71,12 +71,12 @@ export const stopSchema = z.object({
   ...owned,
   address: z.string(),
   stoppedAt: instant.default(0),
-  /** When the address was sent a link that can undo it. */
+  /** When the address was last sent a link that can undo it. */
   undoSentAt: maybe(instant),
 });
 
 /** What a stop link stands for. The owner can never read one. */
-export const stopLinkSchema = z.object({
+const stopLinkSchema = z.object({
   ...owned,
   token: z.string(),
   address: z.string(),

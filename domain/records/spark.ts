@@ -25,7 +25,7 @@ export const sparkInviteSchema = z.object({
   memoryId: maybe(z.string()),
 });
 
-export const sparkResponseSchema = z.object({
+const sparkResponseSchema = z.object({
   ...owned,
   inviteId: z.string(),
   text: maybe(z.string()),
@@ -35,7 +35,6 @@ export const sparkResponseSchema = z.object({
 
 export type Spark = z.infer<typeof sparkSchema>;
 export type SparkInvite = z.infer<typeof sparkInviteSchema>;
-export type SparkResponse = z.infer<typeof sparkResponseSchema>;
 
 export const sparkCollections = {
   sparks: sparkSchema,

@@ -3,30 +3,16 @@ import { limits } from '@domain/limits';
 import { expect, type Harness, test } from '../support/harnessTest';
 import { storedSizes } from '../support/mediaFiles';
 import {
+  answerFile,
   headingOf,
   hum,
   landscape,
   pageFixture,
   postForm,
+  postJson,
   sentQuestion,
+  uploadAnswerFile,
 } from '../support/pageFixtures';
-
-function post(url: string, body: object) {
-  return fetch(url, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify(body),
-  });
-}
-
-const described = (id: string) => ({ id, name: null, durationSec: null, waveform: [] });
-
-async function upload(url: string, id: string, bytes: Buffer) {
-  const { urls } = await (await post(`${url}/start`, { id, sizeBytes: bytes.length })).json();
-  await fetch(urls[0].url, { method: 'PUT', body: bytes });
-  expect(await (await post(`${url}/complete`, { id })).json()).toBe('done');
-  return described(id);
-}
 
 async function question(h: Harness) {
   const owner = await h.owner();
@@ -105,7 +91,7 @@ test('an empty or oversized answer is explained, and what was typed stays', asyn
   const markup = await (await postForm(url, { text: `${longest}語` })).text();
   expect(markup).toContain('up to 10,000 characters, and yours has 10,001');
   expect(markup).toContain(`${longest}語</textarea>`);
-  expect((await post(`${url}/answer`, { text: `${longest}語`, file: null })).status).toBe(400);
+  expect((await postJson(`${url}/answer`, { text: `${longest}語`, file: null })).status).toBe(400);
   expect(await headingOf(postForm(url, { text: longest }))).toBe('Sent');
 });
 
@@ -124,7 +110,7 @@ test('closed, expired and deleted each have their page, and take neither words n
   ] as const) {
     expect(await headingOf(fetch(url))).toBe(heading);
     expect(await headingOf(postForm(url, { text: 'Too late' }))).toBe(heading);
-    expect((await post(`${url}/start`, { id: 'late', sizeBytes: 10 })).ok).toBe(false);
+    expect((await postJson(`${url}/start`, { id: 'late', sizeBytes: 10 })).ok).toBe(false);
   }
   expect([await h.all('memories'), await h.all('uploads')]).toEqual([[], []]);
 });
@@ -132,8 +118,8 @@ test('closed, expired and deleted each have their page, and take neither words n
 test('words and a recording are both kept whole, with waveform and length', async ({ h }) => {
   const { url } = await question(h);
   const sound = await hum(3);
-  const file = { ...(await upload(url, 'take', sound)), waveform: [10, 90, 40] };
-  await post(`${url}/answer`, { text: 'Listen to this.', file });
+  const file = { ...(await uploadAnswerFile(url, 'take', sound)), waveform: [10, 90, 40] };
+  await postJson(`${url}/answer`, { text: 'Listen to this.', file });
   const [memory] = await h.all('memories');
   expect(memory).toMatchObject({
     kind: 'audio',
@@ -148,12 +134,15 @@ test('a video gets the poster that the browser drew, and its kind from its bytes
   h,
 }) => {
   const { url } = await question(h);
-  const file = { ...(await upload(url, 'clip', pageFixture('h264.mp4'))), name: 'notes.txt' };
+  const file = {
+    ...(await uploadAnswerFile(url, 'clip', pageFixture('h264.mp4'))),
+    name: 'notes.txt',
+  };
   await fetch(`${url}/poster/clip`, {
     method: 'POST',
     body: new Blob([await landscape()], { type: 'image/jpeg' }),
   });
-  await post(`${url}/answer`, { text: '', file });
+  await postJson(`${url}/answer`, { text: '', file });
   expect(await h.all('memories')).toMatchObject([
     { kind: 'video', text: null, durationSec: 6, coverKey: expect.any(String) },
   ]);
@@ -161,17 +150,17 @@ test('a video gets the poster that the browser drew, and its kind from its bytes
 
 test('a file that is too large or never arrives does not spend the invite', async ({ h }) => {
   const { url } = await question(h);
-  const tooLarge = await post(`${url}/start`, { id: 'big', sizeBytes: limits.answerBytes + 1 });
+  const tooLarge = await postJson(`${url}/start`, { id: 'big', sizeBytes: limits.answerBytes + 1 });
   expect((await tooLarge.json()).message).toContain('the limit is 500 MB');
-  await post(`${url}/start`, { id: 'dropped', sizeBytes: 100 });
+  await postJson(`${url}/start`, { id: 'dropped', sizeBytes: 100 });
   expect(
-    (await post(`${url}/answer`, { text: 'With a file', file: described('dropped') })).status,
+    (await postJson(`${url}/answer`, { text: 'With a file', file: answerFile('dropped') })).status,
   ).toBe(400);
   expect(await headingOf(postForm(url, { text: 'Words will do.' }))).toBe('Sent');
 });
 
 test('an invite stores one file, however many are sent', async ({ h }) => {
   const { url } = await question(h);
-  for (const id of ['one', 'two', 'three']) await upload(url, id, await hum(1));
+  for (const id of ['one', 'two', 'three']) await uploadAnswerFile(url, id, await hum(1));
   expect(storedSizes(h)).toHaveLength(1);
 });

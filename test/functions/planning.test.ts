@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE } from '@domain/limits';
 import { TOO_SOON } from '@domain/timing';
 
 import { mediaArrived } from '../../functions/src/delivery/arrival';
+import { sweep } from '../../functions/src/sweep';
 import { describe, expect, test } from '../support/harnessTest';
 import { draftForAda, errorsOf, plan, refusal, sweepAfter, twice } from '../support/sending';
 
@@ -170,4 +171,32 @@ describe('a memory whose file is still on its way', () => {
     await sweepAfter(h, DAY + MINUTE);
     expect([draft.mails().length, draft.notices().length]).toEqual([1, 0]);
   });
+});
+
+test('a cancel that lands after the sweep has read the memory still wins', async ({ h }) => {
+  const { owner, memory, schedule, saved, mails } = await draftForAda(h);
+  await schedule(HOUR);
+  h.clock.advance(HOUR);
+  const { db } = h.deps;
+  const getAll: typeof db.getAll = async (...refs) => {
+    const documents = await db.getAll(...refs);
+    await h.call(owner.id, 'cancelMemory', { memoryId: memory.id });
+    return documents;
+  };
+
+  await sweep({ ...h.deps, db: Object.assign(Object.create(db), { getAll }) }, h.clock.now());
+
+  expect(await saved()).toMatchObject({ status: 'cancelled' });
+  expect([mails(), await h.all('deliveries'), errorsOf(h)]).toEqual([[], [], []]);
+});
+
+test('a memory whose file was damaged says so when its time comes', async ({ h }) => {
+  const mediaProblem = 'The recording is damaged.';
+  const { schedule, mails, notices } = await draftForAda(h, {
+    memory: { kind: 'audio', mediaProblem },
+  });
+  await schedule(HOUR);
+  await sweepAfter(h, HOUR);
+  expect(mails()).toEqual([]);
+  expect(notices()).toMatchObject([{ text: expect.stringContaining(mediaProblem) }]);
 });

@@ -68,7 +68,11 @@ test('a page’s link, which the owner can copy, undoes a stop only through the 
   expect(await setStopped(h.deps, token, false)).toMatchObject({ stopped: true });
   expect(h.sms.texts).toHaveLength(2);
 
-  await setStopped(h.deps, tokenOf(linkIn(h.sms.texts[1], 'stop')), false);
+  // Someone who lost that text is not cut off for good.
+  await sweepAfter(h, 30 * DAY);
+  await twice(() => setStopped(h.deps, token, false));
+  expect(h.sms.texts).toHaveLength(3);
+  await setStopped(h.deps, tokenOf(linkIn(h.sms.texts[2], 'stop')), false);
   expect(await h.all('stops')).toEqual([]);
 });
 

@@ -103,6 +103,22 @@ export function postForm(url: string, fields: Record<string, string> = {}) {
   return fetch(url, { method: 'POST', body: new URLSearchParams(fields) });
 }
 
+export function postJson(url: string, body: object) {
+  const headers = { 'Content-Type': 'application/json' };
+  return fetch(url, { method: 'POST', headers, body: JSON.stringify(body) });
+}
+
+export const answerFile = (id: string) => ({ id, name: null, durationSec: null, waveform: [] });
+
+/** Sends a file of one part to an invite's address, as its page would. */
+export async function uploadAnswerFile(url: string, id: string, bytes: Buffer) {
+  const { urls } = await (await postJson(`${url}/start`, { id, sizeBytes: bytes.length })).json();
+  await fetch(urls[0].url, { method: 'PUT', body: new Uint8Array(bytes) });
+  const completion = await (await postJson(`${url}/complete`, { id })).text();
+  if (completion !== '"done"') throw new Error(`The upload ended in ${completion}`);
+  return answerFile(id);
+}
+
 export async function headingOf(response: Response | Promise<Response>) {
   const markup = await (await response).text();
   return /<h1.*?>(.*?)<\/h1>/s.exec(markup)?.[1]?.replace(/<.*?>/g, '');

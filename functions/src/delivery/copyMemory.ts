@@ -3,9 +3,8 @@ import { Refusal } from '@domain/refusal';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Handler } from '../lib/area';
 import { requireLiveAccount } from '../lib/liveAccount';
-import { readOwned, refOf, stored } from '../lib/records';
+import { notFound, readOwned, refOf, stored } from '../lib/records';
 import { copyMemoryMedia } from '../media/memoryMedia';
-import { notFound } from './owners';
 import { checkMediaIsOwn } from './release';
 
 function isMade(copy: DocumentSnapshot, ownerId: string): boolean {

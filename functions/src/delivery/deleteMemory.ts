@@ -2,9 +2,8 @@ import { deletionMarker } from '@domain/records/fields';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { Handler } from '../lib/area';
 import { requireLiveAccount } from '../lib/liveAccount';
-import { find, parseAll, read, refOf, stored } from '../lib/records';
+import { find, notFound, parseAll, read, refOf, stored } from '../lib/records';
 import { retireMemoryMedia } from '../media/memoryMedia';
-import { notFound } from './owners';
 import { deleteLinks } from './stopLinks';
 
 /** One transaction ends the links and marks the files, so the sweep can finish after a crash. */
@@ -25,6 +24,7 @@ export const deleteMemory: Handler<'deleteMemory'> = async (deps, ownerId, { mem
 
     tx.set(ref, deletionMarker(ownerId, FieldValue.serverTimestamp()));
     deleteLinks(deps, tx, 'deliveries', deliveries);
+    tx.delete(refOf(deps, 'previews', memoryId));
     // A Spark's response holds the same words as the draft that it became.
     if (response?.ownerId === ownerId) tx.delete(refOf(deps, 'sparkResponses', response.id));
     for (const { id } of invites)

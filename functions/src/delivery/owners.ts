@@ -7,6 +7,7 @@ import { userSchema, type User } from '@domain/records/user';
 import { Refusal } from '@domain/refusal';
 import { ZodError } from 'zod';
 import type { Deps } from '../lib/deps';
+import { ifOwnedBy, notFound } from '../lib/records';
 import type { Work } from './dispatch/work';
 
 export async function isLive(work: Work, ownerId: string): Promise<boolean> {
@@ -29,19 +30,13 @@ export async function emailOf({ auth }: Deps, uid: string): Promise<string | nul
   return users[0]?.email ?? null;
 }
 
-/** Another owner's record reads as one that does not exist. */
 export async function readOwn<C extends CollectionName>(
   work: Work,
   ownerId: string,
   name: C,
   id: string,
 ): Promise<RecordOf<C> | null> {
-  const record = await work.read(name, id);
-  return record && 'ownerId' in record && record.ownerId === ownerId ? record : null;
-}
-
-export function notFound(): Refusal {
-  return new Refusal('not-found', 'That is no longer in your account.');
+  return ifOwnedBy(ownerId, await work.read(name, id));
 }
 
 /** The record that a call names. What sending will need of the owner comes in the same round trip. */

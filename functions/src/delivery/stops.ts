@@ -1,14 +1,16 @@
 import type { RecordOf } from '@domain/collections';
+import { DAY } from '@domain/limits';
 import type { Deps } from '../lib/deps';
 import { liveAccount } from '../lib/liveAccount';
 import { find, read } from '../lib/records';
-import { looksLikeToken } from '../lib/tokens';
 import { commitAndSend } from './dispatch/courier';
 import { atomically } from './dispatch/work';
 import { undoStopWords } from './messages/noticeWords';
 import { notify } from './notices';
 import { changeAccount, isLive, profileOf } from './owners';
 import { newStopUrl, retiredLink, stopId } from './stopLinks';
+
+const BETWEEN_UNDO_LINKS_MS = 30 * DAY;
 
 export interface StopState {
   ownerId: string;
@@ -19,7 +21,6 @@ export interface StopState {
 }
 
 async function linkOf(deps: Deps, token: string): Promise<RecordOf<'stopLinks'> | null> {
-  if (!looksLikeToken(token)) return null;
   const [[stopLink], [delivery], [invite]] = await Promise.all([
     find(deps, 'stopLinks', { token }),
     find(deps, 'deliveries', { token }),
@@ -41,14 +42,14 @@ export async function readStop(deps: Deps, token: string): Promise<StopState | n
   return account && { ownerId, address, stopped: stop !== null, undoesAtOnce: secret };
 }
 
-/** Once for each stop, so that it cannot be used to pester. */
+/** Rarely, since the sender can ask for it too. But not only once: a message can be lost. */
 function sendUndoLink(deps: Deps, { ownerId, address }: StopState): Promise<null> {
   return commitAndSend(deps, async (work) => {
     const [stop, sender] = await Promise.all([
       work.read('stops', stopId(ownerId, address)),
       profileOf(work, ownerId),
     ]);
-    if (!stop || stop.undoSentAt !== null) return;
+    if (!stop || work.now < (stop.undoSentAt ?? -Infinity) + BETWEEN_UNDO_LINKS_MS) return;
     work.update('stops', stop.id, { undoSentAt: work.now });
     const url = newStopUrl(work, ownerId, address);
     await notify(work, {

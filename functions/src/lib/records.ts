@@ -1,6 +1,6 @@
 import { parseRecord, type CollectionName, type RecordOf } from '@domain/collections';
 import { compoundQueries, type CompoundQueryName, type Lookup } from '@domain/queries';
-import { id as idSchema, toStored } from '@domain/records/fields';
+import { toStored } from '@domain/records/fields';
 import { Refusal } from '@domain/refusal';
 import {
   FieldPath,
@@ -45,7 +45,15 @@ export async function read<C extends CollectionName>(
   return parseRecord(name, await (tx ? tx.get(ref) : ref.get()));
 }
 
-/** Another owner's record is refused in the same words as one that does not exist. */
+/** Another owner's record counts as one that does not exist. */
+export function ifOwnedBy<R extends object>(uid: string, record: R | null): R | null {
+  return record && 'ownerId' in record && record.ownerId === uid ? record : null;
+}
+
+export function notFound(): Refusal {
+  return new Refusal('not-found', 'That is no longer in your account.');
+}
+
 export async function readOwned<C extends CollectionName>(
   deps: Database,
   uid: string,
@@ -53,9 +61,9 @@ export async function readOwned<C extends CollectionName>(
   id: string,
   tx?: Transaction,
 ): Promise<RecordOf<C>> {
-  const record = await read(deps, name, id, tx);
-  if (record && 'ownerId' in record && record.ownerId === uid) return record;
-  throw new Refusal('not-found', 'That is no longer in your account.');
+  const record = ifOwnedBy(uid, await read(deps, name, id, tx));
+  if (!record) throw notFound();
+  return record;
 }
 
 /** A malformed document is logged and passed over, so that it holds up no other. */
@@ -73,25 +81,6 @@ export function parseAll<C extends CollectionName>(
       return [];
     }
   });
-}
-
-/** The records that exist among `ids`, in one round trip. */
-export async function readMany<C extends CollectionName>(
-  deps: Database,
-  name: C,
-  ids: Iterable<string>,
-  tx?: Transaction,
-): Promise<Map<string, RecordOf<C>>> {
-  // The rules cannot look inside a list, so an id taken from one may be anything.
-  const refs = [...new Set(ids)]
-    .filter((id) => idSchema.safeParse(id).success)
-    .map((id) => refOf(deps, name, id));
-  const documents = refs.length ? await (tx ? tx.getAll(...refs) : deps.db.getAll(...refs)) : [];
-  return new Map(
-    documents.flatMap((document) =>
-      parseAll(deps, name, [document]).map((record) => [document.id, record] as const),
-    ),
-  );
 }
 
 export async function readQuery<C extends CollectionName>(

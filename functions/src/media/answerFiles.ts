@@ -2,7 +2,7 @@
 import { Readable } from 'node:stream';
 import { MINUTE } from '@domain/limits';
 import type { SparkInvite } from '@domain/records/spark';
-import type { MediaFields } from '@domain/records/upload';
+import type { MediaFields, UploadRecord } from '@domain/records/upload';
 import { Refusal } from '@domain/refusal';
 import type { Completion, PartUrl, StartedUpload } from '@domain/upload/signedParts';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -11,7 +11,8 @@ import { liveAccount } from '../lib/liveAccount';
 import { find, read } from '../lib/records';
 import { completeUpload } from './completeUpload';
 import { coverKeyIn } from './keys';
-import { amend, charge, requireStore, reread, retire } from './ledger';
+import { amend, charge, requireStore, reread, retire, type Purge } from './ledger';
+import { awaitsAnswer } from './putToUse';
 import { startUpload, uploadIdOf } from './startUpload';
 import { signParts } from './uploadParts';
 
@@ -19,6 +20,10 @@ type Invite = Pick<SparkInvite, 'id' | 'ownerId'>;
 
 function idOf(invite: Invite, fileId: string): string {
   return uploadIdOf(invite.ownerId, fileId, invite.id);
+}
+
+function isUnsent(upload: UploadRecord): boolean {
+  return awaitsAnswer(upload) && upload.status !== 'removing';
 }
 
 /** A new id replaces whatever the invite has stored so far. */
@@ -101,8 +106,21 @@ export async function attachAnswerFile(
   retire(
     deps,
     tx,
-    uploads.filter((other) => other !== chosen && !other.memoryId && other.status !== 'removing'),
+    uploads.filter((other) => other !== chosen && isUnsent(other)),
   );
   if (chosen) amend(deps, tx, chosen, { memoryId, dueAt: deps.clock() + MINUTE });
   return chosen?.media ?? null;
+}
+
+/** Marks for removal what these invites uploaded and never sent. It reads and then writes. */
+export async function retireUnsentFiles(
+  deps: Deps,
+  tx: Transaction,
+  ownerId: string,
+  invites: readonly Invite[],
+): Promise<Purge> {
+  const inviteIds = new Set<string | null>(invites.map(({ id }) => id));
+  const uploads = await find(deps, 'uploads', { ownerId, target: 'answer' }, tx);
+  const unsent = uploads.filter((upload) => inviteIds.has(upload.inviteId) && isUnsent(upload));
+  return retire(deps, tx, unsent);
 }

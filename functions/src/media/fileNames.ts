@@ -39,7 +39,7 @@ export function shownTypeOfKey(key: string): string | undefined {
 }
 
 /** ".jpg", from the bytes. The uploaded name counts only where they told nothing. May be empty. */
-export function extensionOf({ mimeType, mediaKey, fileName }: NamedFile): string {
+function extensionOf({ mimeType, mediaKey, fileName }: NamedFile): string {
   return (
     shownExtension(mimeType) ??
     [mediaKey, fileName]

@@ -82,7 +82,7 @@ export function amendIfUnmoved(
 }
 
 /** Empties a folder that nothing uses, and gives its bytes back to the account. */
-export async function purge(deps: Deps, upload: UploadRecord, keepRecord = false): Promise<void> {
+async function purge(deps: Deps, upload: UploadRecord, keepRecord = false): Promise<void> {
   const { store } = deps;
   if (!store) return;
   if (upload.storeUploadId)

@@ -3,18 +3,13 @@ import { derivedId } from '../delivery/derivedId';
 import { claim } from '../delivery/dispatch/claim';
 import { commitAndSend } from '../delivery/dispatch/courier';
 import type { Work } from '../delivery/dispatch/work';
-import {
-  checkRecipientCount,
-  isLive,
-  notFound,
-  recipientsOf,
-  requireOwn,
-} from '../delivery/owners';
+import { checkRecipientCount, isLive, recipientsOf, requireOwn } from '../delivery/owners';
 import { deleteLinks } from '../delivery/stopLinks';
 import type { Handler } from '../lib/area';
 import { requireLiveAccount } from '../lib/liveAccount';
-import { find, read, refOf } from '../lib/records';
+import { find, notFound, read, refOf } from '../lib/records';
 import { newToken } from '../lib/tokens';
+import { retireUnsentFiles } from '../media/answerFiles';
 import { inviteQueue } from './inviteQueue';
 
 function invite(work: Work, ownerId: string, sparkId: string, personId: string): Promise<void> {
@@ -53,8 +48,8 @@ export const closeSpark: Handler<'closeSpark'> = (deps, uid, { sparkId }) =>
     work.update('sparks', sparkId, { status: 'closed' });
   });
 
-export const deleteSpark: Handler<'deleteSpark'> = (deps, ownerId, { sparkId }) =>
-  deps.db.runTransaction(async (tx) => {
+export const deleteSpark: Handler<'deleteSpark'> = async (deps, ownerId, { sparkId }) => {
+  const purge = await deps.db.runTransaction(async (tx) => {
     await requireLiveAccount(deps, ownerId, tx);
     const spark = await read(deps, 'sparks', sparkId, tx);
     if (spark && spark.ownerId !== ownerId) throw notFound();
@@ -64,8 +59,12 @@ export const deleteSpark: Handler<'deleteSpark'> = (deps, ownerId, { sparkId }) 
         .filter(({ status }) => status === 'answered')
         .map(({ id }) => find(deps, 'sparkResponses', { ownerId, inviteId: id }, tx)),
     );
+    const purgeFiles = await retireUnsentFiles(deps, tx, ownerId, invites);
     tx.delete(refOf(deps, 'sparks', sparkId));
     deleteLinks(deps, tx, 'sparkInvites', invites);
     for (const { id } of responses.flat()) tx.delete(refOf(deps, 'sparkResponses', id));
-    return null;
+    return purgeFiles;
   });
+  await purge().catch((error: unknown) => deps.log.warn('spark.purgeFailed', { sparkId, error }));
+  return null;
+};

@@ -59,7 +59,12 @@ export function lateWords(memory: Dated, owner: Zoned): Words {
   };
 }
 
-export function noFileWords({ title }: Titled): Words {
+export function noFileWords({
+  title,
+  mediaProblem,
+}: Pick<Memory, 'title' | 'mediaProblem'>): Words {
+  if (mediaProblem)
+    return { title: 'Your memory could not go out', body: `“${title}” is due. ${mediaProblem}` };
   return {
     title: 'Your memory is still on your phone',
     body: `“${title}” is due, but has not finished uploading.\n\nOpen Tillthen on the phone that you made it with, while it is online. It will go as soon as it arrives.`,
