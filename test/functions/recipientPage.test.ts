@@ -98,6 +98,14 @@ describe('the page', () => {
     site.close();
   });
 
+  test('opens from a link that was copied with the punctuation after it', async ({ h }) => {
+    const { url } = await sentMemory(h, (await h.owner()).id);
+    for (const rest of ['.', ').', '%20', '>', '/', '。'])
+      expect(await headingOf(fetch(url + rest)), rest).toBe('How we met');
+    for (const other of [`${url}x`, url.slice(0, -1)])
+      expect(await headingOf(fetch(other))).toBe(GONE);
+  });
+
   test('answers a fault kindly, and logs no token', async ({ h }) => {
     const { url, delivery } = await sentMemory(h, (await h.owner()).id, { kind: 'audio' });
     h.deps.store = {

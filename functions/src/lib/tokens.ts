@@ -8,6 +8,7 @@ export function newToken(): string {
   }
 }
 
-export function looksLikeToken(text: string): boolean {
-  return /^[\w-]{43}$/.test(text);
+/** A link copied out of a sentence may bring its full stop, bracket or space along. */
+export function tokenIn(segment: string): string | null {
+  return /^[\w-]{43}(?![\w-])/.exec(segment)?.[0] ?? null;
 }

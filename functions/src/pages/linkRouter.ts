@@ -4,7 +4,7 @@ import { Router, type NextFunction, type Request, type Response } from 'express'
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Deps } from '../lib/deps';
 import { find } from '../lib/records';
-import { looksLikeToken } from '../lib/tokens';
+import { tokenIn } from '../lib/tokens';
 
 export interface Visit {
   request: Request;
@@ -41,8 +41,8 @@ export function linkRouter<Found>(
       router[method](
         `/${linkPaths[kind]}/:token${rest}`,
         async (request: Request, response, next) => {
-          const token = String(request.params.token);
-          const found = looksLikeToken(token) ? await open(token) : null;
+          const token = tokenIn(String(request.params.token));
+          const found = token && (await open(token));
           return found ? handle(found, { request, response, next }) : next();
         },
       );

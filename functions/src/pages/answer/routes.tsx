@@ -1,9 +1,9 @@
 import { uploadInputs } from '@domain/calls/media';
-import { limits, MB } from '@domain/limits';
+import { limits } from '@domain/limits';
 import { id } from '@domain/records/fields';
 import { Refusal } from '@domain/refusal';
 import { cleanLine } from '@domain/text';
-import express, { Router, type Request } from 'express';
+import type { Request, Router } from 'express';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import type { Deps } from '../../lib/deps';
@@ -23,8 +23,6 @@ import { EndedPage, SentPage } from './EndPages';
 import { openInvitation, type Invitation } from './invitation';
 import { saveAnswer } from './saveAnswer';
 
-const POSTER_BYTES = 2 * MB;
-
 const typedAnswer = z.object({ text: z.string() });
 
 const fullAnswer = typedAnswer.extend({
@@ -42,10 +40,7 @@ const fullAnswer = typedAnswer.extend({
     .nullable(),
 });
 
-const poster = z.object({
-  id,
-  jpeg: z.instanceof(Buffer).refine(({ length }) => length <= POSTER_BYTES),
-});
+const poster = z.object({ id, jpeg: z.instanceof(Buffer) });
 
 function checked<T>(schema: z.ZodType<T>, value: unknown): T {
   const result = schema.safeParse(value);
@@ -104,7 +99,7 @@ export function answerRoutes(deps: Deps): Router {
     );
   }
 
-  const routes = linkRouter('invite', (token) => openInvitation(deps, token), {
+  return linkRouter('invite', (token) => openInvitation(deps, token), {
     get: {
       '': (invitation, { response }) => sendPage(deps, response, pageFor(invitation)),
       '/sender': redirectTo(({ asker }) => pictureUrl(deps, asker.photoKey)),
@@ -127,5 +122,4 @@ export function answerRoutes(deps: Deps): Router {
       ),
     },
   });
-  return Router().use(express.raw({ type: 'image/jpeg', limit: POSTER_BYTES }), routes);
 }

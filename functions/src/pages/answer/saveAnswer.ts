@@ -8,7 +8,7 @@ import { derivedId } from '../../delivery/derivedId';
 import { dispatchNotices } from '../../delivery/dispatchNow';
 import { queueNotice } from '../../delivery/notices';
 import type { Deps } from '../../lib/deps';
-import { read, refOf, stored } from '../../lib/records';
+import { ifOwnedBy, read, refOf, stored } from '../../lib/records';
 import { attachAnswerFile } from '../../media/answerFiles';
 import { answerProblem, type AnswerFile } from './answerRules';
 import { openInvitation } from './invitation';
@@ -33,7 +33,8 @@ export async function saveAnswer(deps: Deps, token: string, answer: Answer): Pro
 
     const { invite, spark, asker } = invitation;
     const { ownerId, personId } = invite;
-    const person = personId === SELF_ID ? asker : await read(deps, 'people', personId, tx);
+    const person =
+      personId === SELF_ID ? asker : ifOwnedBy(ownerId, await read(deps, 'people', personId, tx));
     const personName = person?.name ?? REMOVED_PERSON;
     const media = await attachAnswerFile(deps, tx, invite, file?.id ?? null, id);
     const plays = media?.kind === 'audio' || media?.kind === 'video';

@@ -6,7 +6,7 @@ import type { Memory } from '@domain/records/memory';
 import { isUnsent } from '@domain/timing';
 import type { Deps } from '../../lib/deps';
 import { requireLiveAccount } from '../../lib/liveAccount';
-import { read, readOwned, refOf, stored } from '../../lib/records';
+import { ifOwnedBy, read, readOwned, refOf, stored } from '../../lib/records';
 import { newToken } from '../../lib/tokens';
 import { findByToken } from '../linkRouter';
 import { pathTo } from '../paths';
@@ -30,10 +30,10 @@ async function readLinked(
   { ownerId, memoryId }: { ownerId: string; memoryId: string },
 ): Promise<Pick<Showing, 'memory' | 'sender'> | null> {
   const [memory, sender] = await Promise.all([
-    read(deps, 'memories', memoryId),
+    read(deps, 'memories', memoryId).then((found) => ifOwnedBy(ownerId, found)),
     readSender(deps, ownerId),
   ]);
-  return sender && memory?.ownerId === ownerId ? { memory, sender } : null;
+  return sender && memory ? { memory, sender } : null;
 }
 
 export async function openDelivery(deps: Deps, token: string): Promise<Delivered | null> {

@@ -12,7 +12,7 @@ import { queueNotice } from '../../delivery/notices';
 import type { Handler } from '../../lib/area';
 import type { Deps } from '../../lib/deps';
 import { liveAccount, requireLiveAccount } from '../../lib/liveAccount';
-import { find, read, refOf, stored } from '../../lib/records';
+import { find, ifOwnedBy, read, refOf, stored } from '../../lib/records';
 import { newToken } from '../../lib/tokens';
 import { openDelivery, type Delivered } from '../memory/showing';
 
@@ -40,7 +40,7 @@ export async function readRecipient(
     read(deps, 'people', personId, tx),
     liveAccount(deps, ownerId, tx),
   ]);
-  return account && person?.ownerId === ownerId ? person : null;
+  return account && ifOwnedBy(ownerId, person);
 }
 
 /** Anyone with the person's link may do this: messages only return to the person's own address. */

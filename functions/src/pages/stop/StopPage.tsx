@@ -38,7 +38,7 @@ export function ConfirmUndoPage(): ReactElement {
     <MessagePage icon="mail" title="One more step">
       <p>
         We have sent you a link to confirm, so that nobody else can turn your messages back on. Open
-        it and tap Undo.
+        it and tap Undo. If you asked in the last month, look for the message that we sent then.
       </p>
     </MessagePage>
   );

@@ -19,13 +19,16 @@ export interface Sending {
 }
 
 const RETRY_MS = 3_000;
+const PATIENCE_MS = 40_000;
+const SLOWEST_BYTES_PER_MS = 1;
 
 async function post<T>(url: string, body: object): Promise<T> {
   const payload =
-    body instanceof Blob
-      ? { body }
-      : { body: JSON.stringify(body), headers: { 'Content-Type': 'application/json' } };
-  const response = await fetch(url, { method: 'POST', ...payload });
+    body instanceof Blob ? body : new Blob([JSON.stringify(body)], { type: 'application/json' });
+  // With a weak signal a request can hang for minutes, and never fail.
+  const limit = new AbortController();
+  setTimeout(() => limit.abort(), PATIENCE_MS + payload.size / SLOWEST_BYTES_PER_MS);
+  const response = await fetch(url, { method: 'POST', body: payload, signal: limit.signal });
   if (response.ok) return (await response.json()) as T;
   if (response.status === INVITE_ENDED)
     throw new InviteEnded('failed-precondition', 'The question has ended.');
@@ -43,7 +46,7 @@ async function post<T>(url: string, body: object): Promise<T> {
 async function upload(
   { url, signal, onProgress }: Sending,
   { blob, poster, ...file }: Attachment,
-): Promise<AnswerFile> {
+): Promise<void> {
   await uploadFile({
     store: signedPartStore<{ kind: 'answer' }>(
       {
@@ -73,16 +76,26 @@ async function upload(
     signal,
   });
   if (poster) await post(`${url}/poster/${file.id}`, poster);
-  return file;
+}
+
+async function sendOnce(sending: Sending): Promise<void> {
+  const { url, text, attachment } = sending;
+  if (!attachment) return post(`${url}/answer`, { text, file: null });
+  await upload(sending, attachment).catch((error: unknown) => {
+    // It may have ended with this very answer, whose reply was lost. The server can tell.
+    if (!(error instanceof InviteEnded)) throw error;
+  });
+  const { id, name, durationSec, waveform } = attachment;
+  const file: AnswerFile = { id, name, durationSec, waveform };
+  if (!sending.signal.aborted) await post(`${url}/answer`, { text, file });
 }
 
 /** Carries on through lost connections until the server has the answer, refuses it, or it is cancelled. */
 export async function sendAnswer(sending: Sending): Promise<void> {
-  const { url, text, attachment, signal } = sending;
+  const { signal } = sending;
   for (;;) {
     try {
-      const file = attachment && (await upload(sending, attachment));
-      return await unlessAborted(signal, () => post(`${url}/answer`, { text, file }));
+      return await unlessAborted(signal, () => sendOnce(sending));
     } catch (error) {
       if (error instanceof Refusal || signal.aborted) throw error;
       sending.onInterrupted();
