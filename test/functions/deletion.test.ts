@@ -1,6 +1,7 @@
 import { collections } from '@domain/collections';
 import { DAY, HOUR, MB, MINUTE } from '@domain/limits';
 import { linkTo } from '@domain/links';
+import { type MockInstance, vi } from 'vitest';
 
 import { heldCollections } from '../../functions/src/account/holdings';
 import type { Deps } from '../../functions/src/lib/deps';
@@ -273,4 +274,25 @@ test('Apple being down holds up no erasure, and its token is revoked once it is 
   await letPass(h, 3 * MINUTE);
   expect(apple.granted()).toEqual([]);
   expect(await everything(h)).toEqual(onlyTheMark(id));
+});
+
+test('no commit of an erasure deletes more than the 10 MiB that production allows', async ({
+  h,
+}) => {
+  const { id: ownerId } = await h.owner();
+  const bytes = Buffer.from('Up to 1 MiB');
+  await Promise.all(Array.from({ length: 25 }, () => h.add('exportChunks', { ownerId, bytes })));
+  await deleteAccount(h, ownerId);
+  const { db } = h.deps;
+  const deletes: MockInstance[] = [];
+  function batch() {
+    const real = db.batch();
+    deletes.push(vi.spyOn(real, 'delete'));
+    return real;
+  }
+
+  await runQueued(h, { deps: { ...h.deps, db: Object.assign(Object.create(db), { batch }) } });
+
+  expect(await tracesOf(h, ownerId)).toEqual(onlyTheMark(ownerId));
+  expect(Math.max(...deletes.map(({ mock }) => mock.calls.length))).toBe(10);
 });

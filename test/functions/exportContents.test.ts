@@ -1,13 +1,14 @@
-import { GB, MB } from '@domain/limits';
+import { GB, MB, MINUTE } from '@domain/limits';
 import type { Memory } from '@domain/records/memory';
 import { createHash, randomBytes } from 'node:crypto';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 
 import { unpackExport } from '../support/exports';
-import { expect, type Harness, test } from '../support/harnessTest';
-import { exportOf } from '../support/jobs';
+import { expect, type Harness, linkIn, test } from '../support/harnessTest';
+import { exportOf, finishJobs } from '../support/jobs';
 import { type Owner, uniqueId } from '../support/records';
+import { sweepAfter } from '../support/sending';
 
 const MADE = Date.parse('2027-01-02T23:30Z');
 
@@ -21,6 +22,13 @@ async function recording(h: Harness, ownerId: string, given: Partial<Memory> = {
 
 async function unpacked(h: Harness, owner: Owner) {
   return unpackExport(await exportOf(h, owner), path.join(h.storeFolder, '..', uniqueId()));
+}
+
+/** Leaves an export that failed with its second run queued. */
+async function firstTry(h: Harness, owner: Owner) {
+  await h.call(owner.id, 'requestExport', {});
+  await finishJobs(h);
+  await sweepAfter(h, MINUTE);
 }
 
 const sha256 = (bytes?: Buffer) => bytes && createHash('sha256').update(bytes).digest('hex');
@@ -190,6 +198,7 @@ test('a file that cannot be read is named to the owner, and a read that drops is
     },
   };
 
+  await firstTry(h, owner);
   const [zip] = await unpacked(h, owner);
   const [job] = await h.all('exportJobs');
 
@@ -208,6 +217,20 @@ test('a file that cannot be read is named to the owner, and a read that drops is
     for (const name of ['Lost.m4a', 'Broken.m4a', 'Still on the phone', 'Damaged'])
       expect(told).toContain(name);
   expect(zip!.records('memories')).toHaveLength(5);
+});
+
+test('a store that is out for a moment costs the export no file', async ({ h }) => {
+  const owner = await h.owner();
+  const { bytes } = await recording(h, owner.id);
+  h.deps.store = { ...h.store, read: () => Promise.reject(new Error('Slow down')) };
+  await firstTry(h, owner);
+
+  h.deps.store = h.store;
+  await finishJobs(h);
+  expect(await h.all('exportJobs')).toMatchObject([{ status: 'ready', missingCount: 0 }]);
+  const link = linkIn(h.inbox.to(owner.email)[0], 'export');
+  const [zip] = await unpackExport(link, path.join(h.storeFolder, '..', 'export'));
+  expect(zip!.files.get('Memories/2027/2027-01-02 How we met.m4a')).toEqual(bytes);
 });
 
 test('a file that could not be prepared is exported as it arrived', async ({ h }) => {

@@ -1,9 +1,9 @@
 import type { Query } from 'firebase-admin/firestore';
 import type { Deps } from '../lib/deps';
 
-/** Small enough that a batch of the longest letters stays inside Firestore's 10 MiB commit. */
-const BATCH = 50;
-const PAGE = 20 * BATCH;
+/** What a commit deletes counts towards its 10 MiB, and a piece of an export is nearly 1 MiB. */
+const BATCH = 10;
+const PAGE = 50 * BATCH;
 
 /** Deletes whatever a query finds, without reading the contents. */
 export async function deleteAll({ db }: Pick<Deps, 'db'>, query: Query): Promise<void> {

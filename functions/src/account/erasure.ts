@@ -8,7 +8,7 @@ import { deleteAll } from './deleteAll';
 import { heldBy, heldCollections, holdings } from './holdings';
 
 /** An ID token or signed address lives an hour, and a Function that took one runs a little longer. */
-export const MARK_LIFE_MS = HOUR + 15 * MINUTE;
+const MARK_LIFE_MS = HOUR + 15 * MINUTE;
 /** Passes repeat while the mark lives, for bytes that were already on their way to the store. */
 const PASS_EVERY_MS = 10 * MINUTE;
 const APPLE_PATIENCE_MS = DAY;
@@ -50,9 +50,7 @@ export async function eraseAccount(deps: Deps, uid: string): Promise<void> {
         deps.log.error('erasure.appleNotRevoked', { uid, error });
       }),
   ];
-  await pMap(steps, (step) => step(), { stopOnError: false }).catch((all: AggregateError) => {
-    throw all.errors[0];
-  });
+  await pMap(steps, (step) => step(), { stopOnError: false });
 
   if (erasedAt !== null && startedAt >= erasedAt + MARK_LIFE_MS) {
     for (const name of heldCollections)

@@ -28,6 +28,11 @@ function planKey(firstZipKey: string, index: number): string {
   return `${firstZipKey}.plan-${index}.json`;
 }
 
+/** A store may be out for a moment, so no file is given up on at a zip's first try. */
+function skipsUnreadable(job: ExportJob): boolean {
+  return job.stalls > 0;
+}
+
 /** The first run plans every zip, so that all of them show the account at the same moment. */
 async function nextPart(deps: Deps, job: ExportJob, zipKey: string): Promise<Part> {
   const shelf = shelfOf(deps, job.ownerId);
@@ -48,6 +53,7 @@ async function makeZip(deps: Deps, job: ExportJob, key: string, lease: Lease): P
   let bytes = part.bytesBefore;
   const { sizeBytes, missing } = await writePart(deps, part, {
     brokenKeys: job.brokenKeys,
+    skipsUnreadable: skipsUnreadable(job),
     signal: lease.signal,
     save: (zip) => shelfOf(deps, job.ownerId).write(key, zip),
     onBytes: (count) => lease.reached(Math.min(ALMOST_DONE, (bytes += count) / part.bytesInAll)),
@@ -85,7 +91,7 @@ async function recordZip(
 async function recordSetback(deps: Deps, job: ExportJob, error: unknown): Promise<void> {
   deps.log.warn('export.interrupted', { exportId: job.id, error });
   await changeJob(deps, job, (_job, tx) =>
-    error instanceof BrokenFile
+    error instanceof BrokenFile && skipsUnreadable(job)
       ? { brokenKeys: [...job.brokenKeys, error.key], ...nextRun(deps, tx, job, deps.clock()) }
       : { resumeAt: deps.clock() + RETRY_MS },
   );

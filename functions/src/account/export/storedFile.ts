@@ -45,24 +45,20 @@ async function* readSpan(
 }
 
 /**
- * A stored file's bytes, or null where it is missing or will not open. Its first megabyte is
- * fetched at once, so that several small files can be on their way while another is written.
+ * A stored file's bytes, or null where the store has none. Its first megabyte is fetched at once,
+ * so that several small files can be on their way while another is written.
  */
 export async function openStoredFile(
   store: ObjectStore,
   key: string,
 ): Promise<AsyncIterable<Uint8Array> | null> {
-  try {
-    const size = await pRetry(() => store.size(key), { retries: RETRIES, minTimeout: RETRY_MS });
-    if (size === null) return null;
-    const headBytes = Math.min(size, HEAD_BYTES);
-    const head: Uint8Array[] = [];
-    for await (const chunk of readSpan(store, key, 0, headBytes)) head.push(chunk);
-    return (async function* () {
-      yield* head;
-      yield* readSpan(store, key, headBytes, size);
-    })();
-  } catch {
-    return null;
-  }
+  const size = await pRetry(() => store.size(key), { retries: RETRIES, minTimeout: RETRY_MS });
+  if (size === null) return null;
+  const headBytes = Math.min(size, HEAD_BYTES);
+  const head: Uint8Array[] = [];
+  for await (const chunk of readSpan(store, key, 0, headBytes)) head.push(chunk);
+  return (async function* () {
+    yield* head;
+    yield* readSpan(store, key, headBytes, size);
+  })();
 }

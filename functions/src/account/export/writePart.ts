@@ -10,6 +10,8 @@ const READ_AHEAD = 8;
 
 interface PartOrder extends Pick<ZipOrder, 'save' | 'onBytes' | 'signal'> {
   brokenKeys: string[];
+  /** Whether a file that will not open is left out. Otherwise it fails the zip. */
+  skipsUnreadable: boolean;
 }
 
 export interface WrittenPart {
@@ -21,16 +23,16 @@ export interface WrittenPart {
 export async function writePart(
   deps: Deps,
   part: Part,
-  { brokenKeys, ...order }: PartOrder,
+  { brokenKeys, skipsUnreadable, ...order }: PartOrder,
 ): Promise<WrittenPart> {
   const { madeAt } = part;
   const missing = [...part.missing];
 
   async function bodyOf(file: PlannedFile): Promise<ZipEntry['body'] | null> {
     if ('text' in file) return file.text;
-    return deps.store && !brokenKeys.includes(file.key)
-      ? openStoredFile(deps.store, file.key)
-      : null;
+    if (!deps.store || brokenKeys.includes(file.key)) return null;
+    const opening = openStoredFile(deps.store, file.key);
+    return skipsUnreadable ? opening.catch(() => null) : opening;
   }
 
   async function* entries(): AsyncGenerator<ZipEntry> {
