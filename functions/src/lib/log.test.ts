@@ -26,6 +26,13 @@ test('an error keeps its name, code and frames, and loses its message', () => {
   expect(JSON.stringify(entry)).not.toMatch(/Dear Ada|the lake/);
 });
 
+test('an error that wraps another shows that one’s code, and neither’s message', () => {
+  const cause = Object.assign(new Error('No route for ada@example.com'), { code: 'ECONNREFUSED' });
+  const entry = entryFor({ error: new AggregateError([new TypeError('fetch failed', { cause })]) });
+  expect(entry?.error).toMatchObject({ cause: { cause: { code: 'ECONNREFUSED' } } });
+  expect(JSON.stringify(entry)).not.toContain('ada@');
+});
+
 test.each([
   ['an email address', 'ada@example.com'],
   ['a phone number', '+12025550143'],

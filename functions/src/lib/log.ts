@@ -12,10 +12,13 @@ export interface LogEntry extends LogFields {
 const IDENTIFIER = /^[\w./:-]{0,400}$/;
 const LINK_TOKEN = /(^|[./:])[\w-]{43}($|[./:])/;
 const STACK_FRAMES = 12;
+const CAUSES = 3;
 
 /** An error's message is left out, since libraries quote addresses and content in theirs. */
-function describe(error: unknown): LogFields {
+function describe(error: unknown, depth = 0): LogFields {
   if (!(error instanceof Error)) return { name: typeof error };
+  // A failed fetch, or work done side by side, says what went wrong only in the error inside it.
+  const cause: unknown = error instanceof AggregateError ? error.errors[0] : error.cause;
   const frames = (error.stack ?? '')
     .replace(error.message, '')
     .split('\n')
@@ -23,6 +26,7 @@ function describe(error: unknown): LogFields {
   return {
     name: error.name,
     ...('code' in error && { code: safe(error.code) }),
+    ...(cause instanceof Error && depth < CAUSES && { cause: describe(cause, depth + 1) }),
     frames: frames.slice(0, STACK_FRAMES).map((line) => line.trim()),
   };
 }

@@ -21,6 +21,7 @@ test('every missing setting is named at once, and is in the example file', () =>
 
 test.each([
   [{ PAGES_URL: 'http://pages.test' }, 'PAGES_URL must be an https:// address'],
+  [{ PAGES_URL: 'https://pages.test/?from=mail' }, 'PAGES_URL must have no "?" or "#"'],
   [{ SMTP_URL: 'user:hunter2@mail.test' }, 'SMTP_URL must be an smtps:// or smtp:// URL'],
   [{ MAIL_FROM: 'Us <us@tillthen.test>' }, 'MAIL_FROM must be a bare email address'],
   [{ APPLE_PRIVATE_KEY: 'AuthKey.p8' }, 'APPLE_PRIVATE_KEY must be the contents of the .p8 file'],

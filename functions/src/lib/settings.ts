@@ -36,7 +36,7 @@ const appleId = setting.regex(/^[A-Z0-9]{10}$/, 'must be ten capitals and digits
 
 const schema = z
   .object({
-    PAGES_URL: httpsAddress,
+    PAGES_URL: httpsAddress.regex(/^[^?#]*$/, 'must have no "?" or "#"'),
     SMTP_URL: setting.refine(
       (url) => /^smtps?:\/\/./.test(url) && URL.canParse(url),
       'must be an smtps:// or smtp:// URL',
@@ -61,7 +61,7 @@ const schema = z
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const env = checkSettings(schema, environment);
   return {
-    pagesUrl: env.PAGES_URL.replace(/\/$/, ''),
+    pagesUrl: env.PAGES_URL.replace(/\/+$/, ''),
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     sms: env.SMS_GATEWAY_URL
