@@ -211,3 +211,11 @@ test('a file cut off anywhere is refused in plain words, or comes out without it
     { seed: 6, numRuns: 600 },
   );
 });
+
+test('a video whose index is whole but whose recording is mostly gone is refused', async () => {
+  const { bytes } = await prepared('android.mp4');
+  const data = bytes.lastIndexOf('mdat');
+  const cutTo = (share: number) => bytes.subarray(0, data + (bytes.length - data) * share);
+  await expect(prepared(cutTo(0.2))).rejects.toThrow('damaged');
+  expect(await prepared(cutTo(0.9))).toMatchObject({ kind: 'video' });
+});

@@ -10,6 +10,7 @@ import {
   chunkSpans,
   chunkStarts,
   eachChunk,
+  exactSpans,
   pictureSize,
   secondsOf,
   tracksOf,
@@ -41,6 +42,14 @@ function asOnePiece(joined: Box, { brand, after }: Layout): Rewrite['pieces'] {
   return [brand, joined.bytes, data, after];
 }
 
+/** A copy that broke off keeps its whole index. What lacks only its end is still worth having. */
+function isMostlyMissing(tracks: readonly Track[], fileBytes: number): boolean {
+  const spans = tracks.flatMap((track) => exactSpans(track) ?? []);
+  const bytesBefore = (limit: number): number =>
+    spans.reduce((sum, { start, end }) => sum + Math.max(0, Math.min(end, limit) - start), 0);
+  return bytesBefore(fileBytes) < bytesBefore(Infinity) / 2;
+}
+
 /** MP4, MOV, M4A and 3GP. Every byte of sound and picture is kept as it is. */
 export async function prepareMp4(source: Source, detectedType: string): Promise<Prepared> {
   const boxes = await fileBoxes(source);
@@ -68,6 +77,7 @@ export async function prepareMp4(source: Source, detectedType: string): Promise<
   const forListening = sound && detectedType === 'audio/mp4';
   const picture = forListening ? undefined : tracks.find((track) => track.handler === 'vide');
   if (!picture && !sound) throw unusable('empty');
+  if (isMostlyMissing(tracks, source.size)) throw unusable('damaged');
 
   const fragmented = tracks.flatMap((track) => {
     const samples = fragments.get(track.id);

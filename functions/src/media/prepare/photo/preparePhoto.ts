@@ -1,5 +1,6 @@
 import { MB } from '@domain/limits';
 import { Refusal } from '@domain/refusal';
+import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { unusable, type Prepared } from '../prepared';
 import type { Source } from '../source';
@@ -18,6 +19,9 @@ const SMALL_SIZES = {
 } as const;
 
 const DECODED_TYPES = /^image\/(jpeg|a?png|gif|webp|avif|hei[cf]|tiff)$/;
+
+/** A picture is decoded whole, and the instance that prepares an answer also serves the pages. */
+const decoding = pLimit(2);
 
 interface Picture {
   bytes: Buffer;
@@ -121,7 +125,7 @@ export async function preparePhoto(source: Source, detectedType: string): Promis
   if (source.size > MAX_BYTES) throw unusable('hugePicture');
   const original = await source.read(0, source.size);
   try {
-    const prepared = await fromBytes(original, detectedType);
+    const prepared = await decoding(() => fromBytes(original, detectedType));
     return { ...prepared, mimeType: prepared.mimeType.replace('/apng', '/png') };
   } catch (error) {
     throw error instanceof Refusal ? error : unusable('picture');

@@ -101,7 +101,7 @@ export function numberOf(bytes: Buffer | undefined, id: number): number | undefi
 }
 
 /** Always eight bytes, so that an element's length is known before its value is. */
-export function eightBytes(value: number): Buffer {
+function eightBytes(value: number): Buffer {
   const bytes = Buffer.alloc(8);
   bytes.writeUIntBE(value, 2, 6);
   return bytes;
