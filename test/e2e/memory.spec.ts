@@ -1,6 +1,11 @@
+import { DAY } from '@domain/limits';
+import { PART_BYTES } from '@domain/upload/parts';
+
 import { expect, expectAccessible, linkIn, test, uniqueEmail } from '../support/browserTest';
-import { recordVoice, takePhoto, writeLetter } from '../support/capture';
-import { answer, button, openMemory, sendAs, shown, textbox } from '../support/compose';
+import { recordVoice, takePhoto, uploadFile, writeLetter } from '../support/capture';
+import { answer, button, doubleTap, openMemory, sendAs, shown, textbox } from '../support/compose';
+import { stack } from '../support/environment';
+import { noise } from '../support/mediaFiles';
 
 const held = { status: 'held', milestoneLabel: 'Wedding day' } as const;
 
@@ -105,6 +110,90 @@ test('a failed delivery says why, and is fixed with a new address and link', asy
   expect(await admin.get('people', mateo.id)).toMatchObject({ email });
 });
 
+test('a scheduled memory that cannot go out does not say that it will', async ({
+  page,
+  owner,
+  admin,
+  signIn,
+}) => {
+  const ada = await admin.person(owner.id);
+  const scheduled = { status: 'scheduled', sendAt: Date.now() + DAY } as const;
+  await admin.memory(owner.id, { ...scheduled, title: 'For no one', personIds: ['deleted'] });
+  await admin.memory(owner.id, {
+    ...scheduled,
+    title: 'Left on a phone',
+    kind: 'audio',
+    sendAt: Date.now() - DAY,
+    personIds: [ada.id],
+  });
+  await signIn();
+
+  await openMemory(page, 'For no one');
+  await expect(shown(page, 'As things stand, it would reach no one.')).toBeVisible();
+  await button(page, 'Back').click();
+  await openMemory(page, 'Left on a phone');
+  await expect(page.getByRole('heading', { name: 'Was due on' })).toBeVisible();
+  await expect(shown(page, 'Open Tillthen there.')).toBeVisible();
+  await expect(button(page, 'Play')).toHaveCount(0);
+});
+
+test('a double tap on Delete does not answer its question', async ({
+  page,
+  owner,
+  admin,
+  signIn,
+}) => {
+  const { id } = await admin.memory(owner.id);
+  await signIn();
+  await openMemory(page, 'How we met');
+  await doubleTap(page, button(page, 'Delete'), button(page.locator('[aria-modal]'), 'Delete'));
+
+  await answer(page, 'Delete this memory?', 'Keep it');
+  expect(await admin.get('memories', id)).toMatchObject({ status: 'draft' });
+});
+
+test('an upload shows its progress, is cancelled, and resumes from the parts already sent', async ({
+  page,
+  owner,
+  admin,
+  signIn,
+  inbox,
+  request,
+}) => {
+  const ada = await admin.person(owner.id);
+  const buffer = noise(2 * PART_BYTES);
+  let parts = 0;
+  let stalled = true;
+  // One of its two parts gets no answer until the test allows it.
+  await page.route(`${stack.url('media')}/**`, (route) => {
+    if (route.request().method() !== 'PUT') return route.fallback();
+    if (++parts === 1 || !stalled) return route.continue();
+  });
+  await signIn();
+  const firstPart = page.waitForResponse((answered) => answered.request().method() === 'PUT', {
+    timeout: 0,
+  });
+  await uploadFile(page, { name: 'diary.bin', mimeType: 'application/octet-stream', buffer });
+  await sendAs(page, 'The diary', 'Ada Lind');
+  await firstPart;
+  await expect(page.getByRole('progressbar', { name: 'Upload' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'Uploading 50%')).toBeVisible();
+
+  await openMemory(page, 'The diary');
+  await button(page, 'Cancel upload').click();
+  await expect(button(page, 'Resume upload')).toBeVisible();
+  [parts, stalled] = [0, false];
+  await page.reload();
+  await openMemory(page, 'The diary');
+  expect(await inbox.to(ada.email)).toEqual([]);
+
+  await button(page, 'Resume upload').click();
+  const kept = await request.get(`${linkIn(await inbox.waitFor(ada.email))}/keep`);
+  expect((await kept.body()).equals(buffer)).toBe(true);
+  expect(parts).toBe(1);
+});
+
 test.describe('offline', () => {
   test.beforeEach(({ consoleErrors }) => consoleErrors.allow(/Could not reach Cloud Firestore/));
 
@@ -174,6 +263,7 @@ test.describe('offline', () => {
     await signIn();
     await writeLetter(page, 'Written in anger.');
     await expect.poll(memories).toHaveLength(1);
+    await expect(page.getByRole('checkbox', { name: 'Ada Lind' })).toBeVisible();
     await context.setOffline(true);
     await sendAs(page, 'Second thoughts', 'Ada Lind');
     await button(page, 'Cancel sending').click();
@@ -200,6 +290,7 @@ test.describe('offline', () => {
     await button(page, 'Edit').click();
     await textbox(page, 'Your words').fill('A better ending.');
     await button(page, 'Save').click();
+    await expect(shown(page, 'Should it go out before then, it goes without them.')).toBeVisible();
     await admin.update('memories', id, { status: 'sent' });
 
     await context.setOffline(false);

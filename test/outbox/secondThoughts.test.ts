@@ -94,18 +94,19 @@ test('an edit during an upload does not bring back someone removed on another de
 });
 
 test.each([
-  ['gives way to a later', 1_000, 0],
-  ['replaces an earlier', -1_000, 1],
-])('a Send made offline %s choice on another device', async (_, offset, arrivals) => {
+  ['gives way to a later', 1_000, [], ['jonas']],
+  ['replaces an earlier', -1_000, [{ to: ['ada'] }], ['ada']],
+])('a Send made offline %s choice on another device', async (_, offset, arrivals, personIds) => {
   const { server, phone, outbox, id, resume, stored } = await pausedVideo();
   phone.online = false;
-  await outbox.plan(id, { mode: 'now' });
-  stored().choices = [Date.now() + offset];
+  await outbox.plan(id, { mode: 'now' }, { title: 'First steps', personIds: ['ada'] });
+  Object.assign(stored(), { personIds: ['jonas'], choices: [Date.now() + offset] });
   await settled();
 
   await resume();
 
-  expect(server.arrivals).toHaveLength(arrivals);
+  expect(server.arrivals).toMatchObject(arrivals);
+  expect(stored()).toMatchObject({ title: 'First steps', personIds });
   expect(outbox.store.getState().memories).toEqual({});
 });
 

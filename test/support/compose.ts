@@ -18,8 +18,9 @@ export async function doubleTap(page: Page, first: Locator, second: Locator) {
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);
   for (const target of [first, second]) {
-    await target.waitFor();
-    const { x, y, width, height } = await target.boundingBox();
+    const { x, y, width, height } = await target.evaluate((element) =>
+      element.getBoundingClientRect().toJSON(),
+    );
     await page.mouse.click(x + width / 2, y + height / 2);
   }
   await page.clock.resume();

@@ -4,13 +4,28 @@ import { recordKey, type OutboxContext } from './context';
 import { draftOf } from './draft';
 import type { Job } from './jobRunner';
 import { refusalMessage } from './refusals';
-import type { Choice, MemoryEntry } from './state';
+import { without, type MemoryEntry } from './state';
 
 /** A choice that waited longer than this for a connection may have been overtaken. */
 const FRESH_CHOICE_MS = 10_000;
 
+/** Drops a waiting choice, with its recipients, if the owner has since chosen on another device. */
+async function giveWay({ storage, remote, clock }: OutboxContext, id: string): Promise<void> {
+  const choice = storage.entry(id)?.choice;
+  if (!choice || choice.stage === 'accepted' || clock() - choice.chosenAt < FRESH_CHOICE_MS) return;
+  if (storage.entry(id)?.place === 'phone') return;
+  await remote.catchUp(id);
+  const entry = storage.entry(id);
+  const overtaken = remote.knownMemory(id)?.choices.some((at) => at > choice.chosenAt);
+  if (!overtaken || entry?.choice !== choice) return;
+  const changes = without<unknown>(entry.changes, ['personIds', 'groupIds', 'channels']);
+  storage.patch(id, { choice: null, changes });
+}
+
 /** Brings the server's draft up to date with the entry's changes. */
-export async function saveChanges({ storage, remote }: OutboxContext, id: string): Promise<void> {
+export async function saveChanges(context: OutboxContext, id: string): Promise<void> {
+  const { storage, remote } = context;
+  await giveWay(context, id);
   const entry = storage.entry(id);
   if (!entry || entry.saved) return;
   const { origin, changes } = entry;
@@ -42,17 +57,6 @@ function awaitedIds({ storage, remote }: OutboxContext, id: string): string[] {
   );
 }
 
-/** Whether the owner has since chosen again on another device. Their last word stands. */
-async function isOvertaken(
-  { remote, clock }: OutboxContext,
-  id: string,
-  { chosenAt }: Choice,
-): Promise<boolean> {
-  if (clock() - chosenAt < FRESH_CHOICE_MS) return false;
-  await remote.catchUp(id);
-  return remote.knownMemory(id)?.choices.some((at) => at > chosenAt) ?? false;
-}
-
 async function tellTiming(context: OutboxContext, id: string): Promise<void> {
   const { storage, remote } = context;
   const choice = storage.entry(id)?.choice;
@@ -63,10 +67,9 @@ async function tellTiming(context: OutboxContext, id: string): Promise<void> {
       'Someone it is for could not be saved. Check their details in Storyholders.',
     );
   }
-  const overtaken = await isOvertaken(context, id, choice);
+  await giveWay(context, id);
   const latest = storage.entry(id);
   if (latest?.choice !== choice || !latest.saved || awaitedIds(context, id).length) return;
-  if (overtaken) return storage.patch(id, { choice: null });
   storage.patch(id, { choice: { ...choice, stage: 'asked' } });
   await storage.save();
   await remote.call('planMemory', {

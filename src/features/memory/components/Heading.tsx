@@ -14,7 +14,11 @@ export function Heading({
   const { length } = memory.title;
   return (
     <View style={styles.heading}>
-      <Text variant="label" tone={overPicture ? 'ink' : 'quiet'}>
+      <Text
+        variant="label"
+        tone={overPicture ? 'ink' : 'quiet'}
+        {...(overPicture && { maxFontSizeMultiplier: 1.3 })}
+      >
         {factsLine(memory)}
       </Text>
       <Text

@@ -26,7 +26,12 @@ function outlookOf(
       'Only you can see it. It stays here until you choose who gets it, and when.',
     ];
   if (mediaProblem) return ['Not sent', null, 'It cannot go out unless its file goes through.'];
-  if (sendsOnArrival) return ['On its way', null, 'It goes out as soon as it has uploaded.'];
+  if (sendsOnArrival)
+    return [
+      pending?.paused ? 'Not sent yet' : 'On its way',
+      null,
+      'It goes out as soon as it has uploaded.',
+    ];
   if (sendAt === null)
     return ['Held for', milestoneLabel, 'No date yet. It stays here until you send it.'];
   if (sendAt <= now && (!isWhole(memory) || pending?.waiting))

@@ -45,7 +45,10 @@ export function useUploadStatus(memory: MemoryView): Status | null {
       : [retry, ...(pending.onServer ? [] : [asDraft])];
     return {
       title: 'It did not go through',
-      message: `${pending.problem} Nothing on this phone was removed.`,
+      message:
+        pending.problem === memory.mediaProblem
+          ? pending.problem
+          : `${pending.problem} Nothing on this phone was removed.`,
       actions,
       trouble: true,
     };
