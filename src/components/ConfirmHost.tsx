@@ -88,8 +88,8 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
   buttons: {
     flexDirection: 'column-reverse',
-    gap: spacing.xs,
+    gap: spacing.sm,
     margin: spacing.xl,
-    marginBottom: spacing.md,
+    marginBottom: spacing.lg,
   },
 });

@@ -74,7 +74,10 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElemen
           />
         )}
       </View>
-      <Facts label="What it holds" facts={CONTENTS} />
+      {/* With no control among them, a keyboard could not otherwise scroll down to these. */}
+      <View tabIndex={0}>
+        <Facts label="What it holds" facts={CONTENTS} />
+      </View>
     </Screen>
   );
 }
