@@ -16,7 +16,7 @@ const STORED: Fact[] = [
   {
     icon: 'people-outline',
     title: 'Your people',
-    text: 'What you enter about them. From your address book, only the contacts you choose.',
+    text: 'What you enter about them. From your address book, only the contacts you choose. An address that was written to stays until you delete your account, so that its holder can stop messages.',
   },
   {
     icon: 'person-outline',
