@@ -3,6 +3,7 @@ import pMap from 'p-map';
 import type { Chore, Handler } from '../lib/area';
 import { liveAccount } from '../lib/liveAccount';
 import { due, read, readQuery, refOf, stored } from '../lib/records';
+import { transact } from '../lib/transact';
 import { removeAuthUser } from './erasure';
 import { queueRun } from './jobRuns';
 
@@ -12,7 +13,7 @@ const SWEEP_BATCH = 200;
 
 /** The mark alone stops every link, message and device. Erasure follows in a run of its own. */
 export const deleteAccount: Handler<'deleteAccount'> = async (deps, uid) => {
-  await deps.db.runTransaction(async (tx) => {
+  await transact(deps, async (tx) => {
     if (!(await liveAccount(deps, uid, tx))) return;
     const deletedAt = deps.clock();
     const mark = { deletedAt, eraseAt: deletedAt + RESTART_MS };
@@ -31,7 +32,7 @@ export const resumeErasures: Chore = async (deps, now) => {
   await pMap(
     await readQuery(deps, 'accounts', query),
     ({ id }) =>
-      deps.db.runTransaction(async (tx) => {
+      transact(deps, async (tx) => {
         const mark = await read(deps, 'accounts', id, tx);
         if ((mark?.eraseAt ?? Infinity) > now) return;
         tx.update(refOf(deps, 'accounts', id), stored('accounts', { eraseAt: now + RESTART_MS }));

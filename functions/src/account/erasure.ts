@@ -4,6 +4,7 @@ import pMap from 'p-map';
 import { revokeAppleAccess } from '../apple';
 import type { Deps } from '../lib/deps';
 import { matching, read, refOf, stored } from '../lib/records';
+import { transact } from '../lib/transact';
 import { deleteAll } from './deleteAll';
 import { heldBy, heldCollections, holdings } from './holdings';
 
@@ -24,7 +25,7 @@ export async function removeAuthUser({ auth }: Deps, uid: string): Promise<void>
 /** Other owners keep their person, who is reached by email or text again. */
 async function unlinkFromOthers(deps: Deps, pushUserId: string): Promise<void> {
   await deleteAll(deps, matching(deps, 'pushRequests', { pushUserId }));
-  await deps.db.runTransaction(async (tx) => {
+  await transact(deps, async (tx) => {
     const { docs } = await tx.get(matching(deps, 'people', { pushUserId }));
     const unlinked = stored('people', { pushUserId: null, pushAddress: null });
     for (const { ref } of docs) tx.update(ref, unlinked);
@@ -57,7 +58,7 @@ export async function eraseAccount(deps: Deps, uid: string): Promise<void> {
       if (holdings[name].erasedLast) await deleteAll(deps, heldBy(deps, uid, name));
     return;
   }
-  await deps.db.runTransaction(async (tx) => {
+  await transact(deps, async (tx) => {
     const mark = await read(deps, 'accounts', uid, tx);
     const now = deps.clock();
     const passed = { erasedAt: mark?.erasedAt ?? now, eraseAt: now + PASS_EVERY_MS };

@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import type { Deps } from '../lib/deps';
 import { read, refOf, stored } from '../lib/records';
+import { transact } from '../lib/transact';
 
 export type JobRun = RecordOf<'jobRuns'>;
 
@@ -18,7 +19,7 @@ export function queueRun(deps: Deps, tx: Transaction, run: Omit<JobRun, 'id'>): 
 
 /** A trigger can fire more than once. Only the first caller gets the run. */
 export function claimRun(deps: Deps, runId: string): Promise<JobRun | null> {
-  return deps.db.runTransaction(async (tx) => {
+  return transact(deps, async (tx) => {
     const run = await read(deps, 'jobRuns', runId, tx);
     if (run) tx.delete(refOf(deps, 'jobRuns', runId));
     return run;

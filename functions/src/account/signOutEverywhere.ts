@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Handler } from '../lib/area';
 import { requireLiveAccount } from '../lib/liveAccount';
 import { refOf, stored } from '../lib/records';
+import { transact } from '../lib/transact';
 
 /** Auth's clock may be a little behind ours. */
 const CLOCK_SLACK_MS = 50;
@@ -14,7 +15,7 @@ export const signOutEverywhere: Handler<'signOutEverywhere'> = async (deps, uid)
   await sleep(nextSecond - now + CLOCK_SLACK_MS);
 
   await deps.auth.revokeRefreshTokens(uid);
-  await deps.db.runTransaction(async (tx) => {
+  await transact(deps, async (tx) => {
     const account = await requireLiveAccount(deps, uid, tx);
     const cutoffAt = Math.max(nextSecond, account.cutoffAt ?? 0);
     tx.set(refOf(deps, 'accounts', uid), stored('accounts', { cutoffAt }), { merge: true });

@@ -3,6 +3,7 @@ import type { Handler } from '../lib/area';
 import type { Deps } from '../lib/deps';
 import { liveAccount } from '../lib/liveAccount';
 import { read, refOf, stored } from '../lib/records';
+import { transact } from '../lib/transact';
 import { AppleError, exchangeCode, revokeToken } from './appleApi';
 
 function refuseCode(): never {
@@ -20,7 +21,7 @@ export const keepAppleGrant: Handler<'keepAppleGrant'> = async (deps, uid, { cod
   });
   if (appleSub !== identity.uid) refuseCode();
 
-  const kept = await deps.db.runTransaction(async (tx) => {
+  const kept = await transact(deps, async (tx) => {
     if (!(await liveAccount(deps, uid, tx))) return false;
     tx.set(refOf(deps, 'appleGrants', uid), stored('appleGrants', { ownerId: uid, refreshToken }));
     return true;

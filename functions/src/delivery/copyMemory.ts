@@ -4,6 +4,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Handler } from '../lib/area';
 import { requireLiveAccount } from '../lib/liveAccount';
 import { notFound, readOwned, refOf, stored } from '../lib/records';
+import { transact } from '../lib/transact';
 import { copyMemoryMedia } from '../media/memoryMedia';
 import { checkMediaIsOwn } from './release';
 
@@ -33,7 +34,7 @@ export const copyMemory: Handler<'copyMemory'> = async (deps, uid, { memoryId, c
 
   const media = await copyMemoryMedia(deps, memory, copyId);
   try {
-    await deps.db.runTransaction(async (tx) => {
+    await transact(deps, async (tx) => {
       await requireLiveAccount(deps, uid, tx);
       if (isMade(await tx.get(ref), uid)) return;
       tx.create(ref, stored('memories', { ...draftFrom(memory), ...(await media?.attach(tx)) }));

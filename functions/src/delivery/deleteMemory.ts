@@ -3,13 +3,14 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { Handler } from '../lib/area';
 import { requireLiveAccount } from '../lib/liveAccount';
 import { find, notFound, parseAll, read, refOf, stored } from '../lib/records';
+import { transact } from '../lib/transact';
 import { retireMemoryMedia } from '../media/memoryMedia';
 import { deleteLinks } from './stopLinks';
 
 /** One transaction ends the links and marks the files, so the sweep can finish after a crash. */
 export const deleteMemory: Handler<'deleteMemory'> = async (deps, ownerId, { memoryId }) => {
   const ref = refOf(deps, 'memories', memoryId);
-  const purge = await deps.db.runTransaction(async (tx) => {
+  const purge = await transact(deps, async (tx) => {
     await requireLiveAccount(deps, ownerId, tx);
     const document = await tx.get(ref);
     if (document.exists && document.get('ownerId') !== ownerId) throw notFound();

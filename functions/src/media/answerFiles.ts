@@ -9,6 +9,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Deps } from '../lib/deps';
 import { liveAccount } from '../lib/liveAccount';
 import { find, read } from '../lib/records';
+import { transact } from '../lib/transact';
 import { completeUpload } from './completeUpload';
 import { coverKeyIn } from './keys';
 import { amend, charge, requireStore, reread, retire, type Purge } from './ledger';
@@ -74,7 +75,7 @@ export async function setAnswerPoster(
   const store = requireStore(deps);
   const coverKey = coverKeyIn(upload.folder);
   await store.write(coverKey, Readable.from(poster));
-  const wanted = await deps.db.runTransaction(async (tx) => {
+  const wanted = await transact(deps, async (tx) => {
     const current = await reread(deps, tx, upload);
     const account = await liveAccount(deps, upload.ownerId, tx);
     if (!current?.media || !account) return false;

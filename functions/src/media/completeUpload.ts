@@ -4,6 +4,7 @@ import { Refusal } from '@domain/refusal';
 import type { Completion } from '@domain/upload/signedParts';
 import type { Deps } from '../lib/deps';
 import { read } from '../lib/records';
+import { transact } from '../lib/transact';
 import { keepUnprepared } from './keepUnprepared';
 import { receivedKey } from './keys';
 import { amend, amendIfUnmoved, discard, requireStore, STALE_MS } from './ledger';
@@ -21,7 +22,7 @@ const GAVE_UP = 'Something went wrong on our side while preparing the file.';
 const KEPT = 'The file is kept, and nothing has been sent.';
 
 async function claim(deps: Deps, id: string, now: number): Promise<UploadRecord | Completion> {
-  return deps.db.runTransaction(async (tx) => {
+  return transact(deps, async (tx) => {
     const upload = await read(deps, 'uploads', id, tx);
     if (!upload || upload.status === 'removing') return 'incomplete';
     if (upload.status === 'done') return 'done';

@@ -4,6 +4,7 @@ import { queueNotice } from '../delivery/notices';
 import type { Deps } from '../lib/deps';
 import { liveAccount } from '../lib/liveAccount';
 import { read, refOf, stored } from '../lib/records';
+import { transact } from '../lib/transact';
 import { amend, reread } from './ledger';
 
 /** Keeps a memory's file that failed preparation, and tells the owner. False if it is not wanted. */
@@ -15,7 +16,7 @@ export async function keepUnprepared(
   const { ownerId, memoryId } = upload;
   if (upload.target !== 'memory' || !memoryId) return false;
 
-  const noticeId = await deps.db.runTransaction(async (tx) => {
+  const noticeId = await transact(deps, async (tx) => {
     const status = (await reread(deps, tx, upload))?.status;
     const memory = await read(deps, 'memories', memoryId, tx);
     if (status !== 'preparing' && status !== 'failed') return null;

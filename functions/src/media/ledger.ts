@@ -9,6 +9,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { Deps } from '../lib/deps';
 import { liveAccount } from '../lib/liveAccount';
 import { find, read, refOf, stored, type Fields } from '../lib/records';
+import { transact } from '../lib/transact';
 import { receivedKey } from './keys';
 import type { ObjectStore } from './objectStore';
 
@@ -76,7 +77,7 @@ export function amendIfUnmoved(
   upload: UploadRecord,
   fields: Fields<'uploads'>,
 ): Promise<void> {
-  return deps.db.runTransaction(async (tx) => {
+  return transact(deps, async (tx) => {
     if ((await reread(deps, tx, upload))?.status === upload.status) amend(deps, tx, upload, fields);
   });
 }
@@ -88,7 +89,7 @@ async function purge(deps: Deps, upload: UploadRecord, keepRecord = false): Prom
   if (upload.storeUploadId)
     await store.abortUpload(receivedKey(upload.folder), upload.storeUploadId);
   await store.removeAll(upload.folder);
-  await deps.db.runTransaction(async (tx) => {
+  await transact(deps, async (tx) => {
     const current = await reread(deps, tx, upload);
     if (!current) return;
     const account = await liveAccount(deps, upload.ownerId, tx);
@@ -127,7 +128,7 @@ export async function discard(
   upload: UploadRecord,
   unwanted = (current: UploadRecord): boolean => current.status !== 'done',
 ): Promise<void> {
-  const run = await deps.db.runTransaction(async (tx) => {
+  const run = await transact(deps, async (tx) => {
     const current = await reread(deps, tx, upload);
     if (!current) return () => purge(deps, upload);
     return retire(deps, tx, unwanted(current) ? [current] : []);

@@ -7,6 +7,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Deps } from '../lib/deps';
 import { requireLiveAccount } from '../lib/liveAccount';
 import { find, refOf, stored } from '../lib/records';
+import { transact } from '../lib/transact';
 import { coverKeyIn, keysOf, mediaKeyIn, newFolder, screenKeyOf } from './keys';
 import {
   amend,
@@ -77,7 +78,7 @@ export async function copyMemoryMedia(
     chargedBytes: files.reduce((sum, file) => sum + file.size, 0),
     dueAt: deps.clock() + LONGEST_RUN_MS,
   });
-  await deps.db.runTransaction(async (tx) => {
+  await transact(deps, async (tx) => {
     const account = await requireLiveAccount(deps, ownerId, tx);
     requireRoom(account, upload.chargedBytes);
     charge(deps, tx, account, upload.chargedBytes);

@@ -5,6 +5,7 @@ import { mediaArrived } from '../delivery/arrival';
 import type { Deps } from '../lib/deps';
 import { liveAccount } from '../lib/liveAccount';
 import { read, refOf, stored } from '../lib/records';
+import { transact } from '../lib/transact';
 import { keysOf, receivedKey } from './keys';
 import {
   amend,
@@ -83,7 +84,7 @@ export async function putToUse(
   upload: UploadRecord,
   outcome: Outcome,
 ): Promise<boolean> {
-  const purgeReplaced = await deps.db.runTransaction((tx) => commit(deps, tx, upload, outcome));
+  const purgeReplaced = await transact(deps, (tx) => commit(deps, tx, upload, outcome));
   if (!purgeReplaced) return false;
   await Promise.all([settle(deps, upload), purgeReplaced()]).catch((error: unknown) =>
     deps.log.warn('upload.unsettled', { id: upload.id, error }),

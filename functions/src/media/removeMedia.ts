@@ -2,13 +2,14 @@ import { Refusal } from '@domain/refusal';
 import type { Handler } from '../lib/area';
 import type { Deps } from '../lib/deps';
 import { find, read, refOf, stored } from '../lib/records';
+import { transact } from '../lib/transact';
 import { isKeyOf } from './keys';
 import { discard, requireStore, retire } from './ledger';
 import { uploadIdOf } from './startUpload';
 
 async function removePhoto(deps: Deps, uid: string, key: string): Promise<void> {
   const store = requireStore(deps);
-  const purge = await deps.db.runTransaction(async (tx) => {
+  const purge = await transact(deps, async (tx) => {
     if ((await read(deps, 'users', uid, tx))?.photoKey !== key) return null;
     const photos = await find(
       deps,

@@ -10,6 +10,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Deps } from '../lib/deps';
 import { requireLiveAccount } from '../lib/liveAccount';
 import { read, readOwned, refOf, stored } from '../lib/records';
+import { transact } from '../lib/transact';
 import { newFolder, receivedKey } from './keys';
 import {
   charge,
@@ -97,7 +98,7 @@ async function begin(deps: Deps, request: UploadRequest): Promise<UploadRecord |
   });
   let purgeReplaced: Purge | null = null;
   try {
-    purgeReplaced = await deps.db.runTransaction((tx) => record(deps, tx, upload));
+    purgeReplaced = await transact(deps, (tx) => record(deps, tx, upload));
   } finally {
     if (!purgeReplaced) await store.removeAll(folder);
   }

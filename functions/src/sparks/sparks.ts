@@ -9,6 +9,7 @@ import type { Handler } from '../lib/area';
 import { requireLiveAccount } from '../lib/liveAccount';
 import { find, notFound, read, refOf } from '../lib/records';
 import { newToken } from '../lib/tokens';
+import { transact } from '../lib/transact';
 import { retireUnsentFiles } from '../media/answerFiles';
 import { inviteQueue } from './inviteQueue';
 
@@ -49,7 +50,7 @@ export const closeSpark: Handler<'closeSpark'> = (deps, uid, { sparkId }) =>
   });
 
 export const deleteSpark: Handler<'deleteSpark'> = async (deps, ownerId, { sparkId }) => {
-  const purge = await deps.db.runTransaction(async (tx) => {
+  const purge = await transact(deps, async (tx) => {
     await requireLiveAccount(deps, ownerId, tx);
     const spark = await read(deps, 'sparks', sparkId, tx);
     if (spark && spark.ownerId !== ownerId) throw notFound();

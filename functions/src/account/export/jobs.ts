@@ -13,6 +13,7 @@ import type { Chore, Handler } from '../../lib/area';
 import type { Deps } from '../../lib/deps';
 import { liveAccount, requireLiveAccount } from '../../lib/liveAccount';
 import { due, find, read, readQuery, refOf, stored } from '../../lib/records';
+import { transact } from '../../lib/transact';
 import { queueRun } from '../jobRuns';
 import { queueFailedNotice } from './notices';
 import { exportFolder, shelfOf } from './shelf';
@@ -46,7 +47,7 @@ export function changeJob(
   seen: ExportJob,
   change: (job: ExportJob, tx: Transaction) => JobChange | null | Promise<JobChange | null>,
 ): Promise<boolean> {
-  return deps.db.runTransaction(async (tx) => {
+  return transact(deps, async (tx) => {
     const account = await liveAccount(deps, seen.ownerId, tx);
     const job = await read(deps, 'exportJobs', seen.id, tx);
     if (!account || job?.status !== 'queued' || job.runId !== seen.runId) return false;
@@ -57,7 +58,7 @@ export function changeJob(
 }
 
 export const requestExport: Handler<'requestExport'> = async (deps, uid, { replace }) => {
-  await deps.db.runTransaction(async (tx) => {
+  await transact(deps, async (tx) => {
     const now = deps.clock();
     const account = await requireLiveAccount(deps, uid, tx);
     const current = currentExport(await find(deps, 'exportJobs', { ownerId: uid }, tx), now);

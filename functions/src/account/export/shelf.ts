@@ -4,6 +4,7 @@ import type { Query } from 'firebase-admin/firestore';
 import type { Deps } from '../../lib/deps';
 import { requireLiveAccount } from '../../lib/liveAccount';
 import { idsBetween, readQuery, refOf, stored } from '../../lib/records';
+import { transact } from '../../lib/transact';
 import type { ObjectStore } from '../../media/objectStore';
 import { deleteAll } from '../deleteAll';
 
@@ -32,7 +33,7 @@ function firestoreShelf(deps: Deps, ownerId: string): Shelf {
       for (let start = 0; start < whole.length; start += CHUNK_BYTES) {
         const ref = refOf(deps, 'exportChunks', idOf(`${key}/${String(start).padStart(12, '0')}`));
         const bytes = whole.subarray(start, start + CHUNK_BYTES);
-        await deps.db.runTransaction(async (tx) => {
+        await transact(deps, async (tx) => {
           await requireLiveAccount(deps, ownerId, tx);
           tx.set(ref, stored('exportChunks', { ownerId, bytes }));
         });

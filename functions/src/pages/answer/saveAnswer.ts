@@ -9,6 +9,7 @@ import { dispatchNotices } from '../../delivery/dispatchNow';
 import { queueNotice } from '../../delivery/notices';
 import type { Deps } from '../../lib/deps';
 import { ifOwnedBy, read, refOf, stored } from '../../lib/records';
+import { transact } from '../../lib/transact';
 import { attachAnswerFile } from '../../media/answerFiles';
 import { answerProblem, type AnswerFile } from './answerRules';
 import { openInvitation } from './invitation';
@@ -25,7 +26,7 @@ export async function saveAnswer(deps: Deps, token: string, answer: Answer): Pro
   // The same answer sent twice has the same id, which tells a double tap from a second answer.
   const id = derivedId(token, text, file && file.id);
 
-  const noticeIds = await deps.db.runTransaction(async (tx) => {
+  const noticeIds = await transact(deps, async (tx) => {
     const invitation = await openInvitation(deps, token, tx);
     if (!invitation || invitation.ending) return invitation?.invite.memoryId === id ? [] : null;
     const problem = answerProblem(text, file !== null);

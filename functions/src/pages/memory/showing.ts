@@ -8,6 +8,7 @@ import type { Deps } from '../../lib/deps';
 import { requireLiveAccount } from '../../lib/liveAccount';
 import { ifOwnedBy, read, readOwned, refOf, stored } from '../../lib/records';
 import { newToken } from '../../lib/tokens';
+import { transact } from '../../lib/transact';
 import { findByToken } from '../linkRouter';
 import { pathTo } from '../paths';
 import { readSender, type Sender } from '../sender';
@@ -77,7 +78,7 @@ export async function previewMemory(
   const token = newToken();
   const expiresAt = deps.clock() + PREVIEW_LIFE_MS;
   await readOwned(deps, ownerId, 'memories', memoryId);
-  await deps.db.runTransaction(async (tx) => {
+  await transact(deps, async (tx) => {
     await requireLiveAccount(deps, ownerId, tx);
     tx.set(
       refOf(deps, 'previews', memoryId),

@@ -4,6 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Deps } from '../../lib/deps';
 import { liveAccount } from '../../lib/liveAccount';
 import { refOf, stored } from '../../lib/records';
+import { transact } from '../../lib/transact';
 import { findByToken } from '../linkRouter';
 import { readSender } from '../sender';
 import { awaitsCode, CODE_DIGITS, readRecipient } from './requests';
@@ -36,7 +37,7 @@ export async function openConfirmation(
 export async function enterCode(deps: Deps, token: string, typed: string): Promise<string | null> {
   const code = typed.normalize('NFKC').replace(/\D/g, '');
   if (code.length !== CODE_DIGITS) return `The code has ${CODE_DIGITS} digits.`;
-  return deps.db.runTransaction(async (tx) => {
+  return transact(deps, async (tx) => {
     const confirmation = await openConfirmation(deps, token, tx);
     if (confirmation?.state !== 'waiting') return null;
     const { id, personId, pushUserId, address, wrongCodes } = confirmation.request;

@@ -14,6 +14,7 @@ import type { Deps } from '../../lib/deps';
 import { liveAccount, requireLiveAccount } from '../../lib/liveAccount';
 import { find, ifOwnedBy, read, refOf, stored } from '../../lib/records';
 import { newToken } from '../../lib/tokens';
+import { transact } from '../../lib/transact';
 import { openDelivery, type Delivered } from '../memory/showing';
 
 const REQUESTS_PER_DAY = 5;
@@ -45,7 +46,7 @@ export async function readRecipient(
 
 /** Anyone with the person's link may do this: messages only return to the person's own address. */
 export function unlink(deps: Deps, recipient: Recipient): Promise<void> {
-  return deps.db.runTransaction(async (tx) => {
+  return transact(deps, async (tx) => {
     const person = await readRecipient(deps, recipient, tx);
     if (!person?.pushUserId) return;
     tx.update(
@@ -102,7 +103,7 @@ export const requestPushLink: Handler<'requestPushLink'> = async (deps, uid, inp
   if (!deps.notifier) throw new Refusal('failed-precondition', 'Notifications are not available.');
   const delivered = (await openDelivery(deps, input.token)) ?? gone();
 
-  const { link, noticeIds } = await deps.db.runTransaction(async (tx) => {
+  const { link, noticeIds } = await transact(deps, async (tx) => {
     await requireLiveAccount(deps, uid, tx);
     const { link: before, person, requestsToday } = await standing(deps, uid, delivered, tx);
     if (before.linked || before.waiting) return { link: before, noticeIds: [] };
