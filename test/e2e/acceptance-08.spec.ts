@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, linkIn, test, uniqueEmail } from '../support/browserTest';
 import { takePhoto } from '../support/capture';
-import { addPersonFromCompose, openMemory, sendAs, shown } from '../support/compose';
+import { addPersonFromCompose, openMemory, sendAs, shown, waitForPerson } from '../support/compose';
 import { stack } from '../support/environment';
 
 async function expectPicture(page: Page) {
@@ -28,6 +28,7 @@ test('acceptance 8: a photo sent offline waits, and is delivered once online', a
   consoleErrors.allow(/Could not reach Cloud Firestore/);
   const ada = await admin.person(owner.id);
   await signIn();
+  await waitForPerson(page, 'Ada Lind');
   await expect(page.getByText('Make your first memory')).toBeVisible();
   await context.setOffline(true);
   await takePhoto(page);

@@ -3,7 +3,16 @@ import { PART_BYTES } from '@domain/upload/parts';
 
 import { expect, expectAccessible, linkIn, test, uniqueEmail } from '../support/browserTest';
 import { recordVoice, takePhoto, uploadFile, writeLetter } from '../support/capture';
-import { answer, button, doubleTap, openMemory, sendAs, shown, textbox } from '../support/compose';
+import {
+  answer,
+  button,
+  doubleTap,
+  openMemory,
+  sendAs,
+  shown,
+  textbox,
+  waitForPerson,
+} from '../support/compose';
 import { stack } from '../support/environment';
 import { noise } from '../support/mediaFiles';
 
@@ -236,6 +245,7 @@ test.describe('offline', () => {
   }) => {
     await admin.person(owner.id);
     await signIn();
+    await waitForPerson(page, 'Ada Lind');
     await expect(page.getByText('Make your first memory')).toBeVisible();
     await context.setOffline(true);
     await recordVoice(page, 3);

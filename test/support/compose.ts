@@ -26,6 +26,13 @@ export async function doubleTap(page: Page, first: Locator, second: Locator) {
   await page.clock.resume();
 }
 
+/** Waits until this phone has heard of a person, so that it can go offline. Ends on the Archive. */
+export async function waitForPerson(page: Page, name: string) {
+  await page.getByRole('tab', { name: 'Storyholders' }).click();
+  await expect(shown(page, name)).toBeVisible();
+  await page.getByRole('tab', { name: 'Archive' }).click();
+}
+
 export async function fillCompose(page: Page, title: string, ...recipients: string[]) {
   await textbox(page, 'Title').fill(title);
   for (const name of recipients) await page.getByRole('checkbox', { name }).click();
