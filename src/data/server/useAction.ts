@@ -1,6 +1,7 @@
 import type { CallInput, CallName } from '@domain/calls';
 import { useRef, useState } from 'react';
 import { showToast } from '@/components/Toast';
+import { useConfirm, type Question } from '@/components/useConfirm';
 import { isOnline } from '@/lib/network';
 import { useServices } from '@/services/services';
 import { explain, requireConnection } from './errors';
@@ -16,18 +17,21 @@ export interface RunningAction<Args extends unknown[]> {
 interface ActionOptions {
   /** The screen shows `error` itself, so no toast does. */
   inline?: boolean;
+  /** Asked first. The work is done only on a yes. */
+  ask?: Question;
 }
 
 export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
-  { inline }: ActionOptions = {},
+  { inline, ask }: ActionOptions = {},
 ): RunningAction<Args> {
+  const confirm = useConfirm();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<string | null>(null);
 
   async function run(...args: Args): Promise<boolean> {
-    if (running.current) return false;
+    if (running.current || (ask && !(await confirm(ask)))) return false;
     running.current = true;
     setBusy(true);
     setError(null);

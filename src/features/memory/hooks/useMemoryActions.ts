@@ -1,21 +1,15 @@
-import { SELF_ID } from '@domain/recipients';
-import { isWaiting } from '@domain/timing';
-import { listNames } from '@domain/text';
 import type { ActionCell } from '@/components/ActionCells';
 import type { Action } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
 import type { MenuItem } from '@/components/MenuSheet';
 import { showToast } from '@/components/Toast';
-import { useConfirm } from '@/components/useConfirm';
 import type { MemoryView } from '@/data/memories/memoryView';
 import { usePreview } from '@/data/memories/usePreview';
-import { whoGetsIt } from '@/data/people/routeWords';
 import type { Route } from '@/data/people/useRoutes';
 import { useAction, type RunningAction } from '@/data/server/useAction';
 import { useOutbox } from '@/data/session/session';
 import { useAppNavigation } from '@/lib/routes';
-
-const NAMES_IN_A_QUESTION = 12;
+import { askToCancel, askToDelete, askToSend } from '../questions';
 
 export interface MemoryActions {
   cells: ActionCell[];
@@ -29,70 +23,36 @@ function offer(icon: IconName, label: string, { run, busy }: RunningAction<[]>):
   return { icon, label, busy, onPress: () => void run() };
 }
 
-function deletionWarning({ status }: MemoryView): string {
-  const loss = 'It is erased for good, and cannot be brought back.';
-  if (status === 'sent') return `Its links stop working at once. ${loss}`;
-  return isWaiting(status) ? `It will never go out. ${loss}` : loss;
-}
-
 /** What the owner can do with a memory in the state that it is in. */
 export function useMemoryActions(memory: MemoryView, routes: readonly Route[]): MemoryActions {
   const navigation = useAppNavigation();
   const outbox = useOutbox();
-  const confirm = useConfirm();
   const { id: memoryId, status } = memory;
   const preview = usePreview(memoryId);
   const reached = routes.filter(({ channel }) => channel);
 
-  const sendNow = useAction(async () => {
-    const names = reached.map(({ person }) => (person.id === SELF_ID ? 'yourself' : person.name));
-    const message = `${whoGetsIt(routes, NAMES_IN_A_QUESTION)} Once sent, it cannot be edited.`;
-    if (
-      await confirm({
-        title: `Send it now to ${listNames(names)}?`,
-        message,
-        confirmLabel: 'Send now',
-        cancelLabel: 'Not yet',
-      })
-    ) {
-      await outbox.plan(memoryId, { mode: 'now' });
-    }
+  const sendNow = useAction(() => outbox.plan(memoryId, { mode: 'now' }), {
+    ask: askToSend(reached),
   });
 
-  const cancel = useAction(async () => {
-    const message =
-      'It will not go out. The memory stays in your Archive, and you can use it again.';
-    if (
-      await confirm({
-        title: 'Cancel sending?',
-        message,
-        confirmLabel: 'Cancel sending',
-        cancelLabel: 'Leave it waiting',
-        danger: true,
-      })
-    ) {
+  const cancel = useAction(
+    async () => {
       const left = await outbox.cancel(memoryId);
       showToast(
         left === 'draft' ? 'It will not go out, and is kept as a draft' : 'It will not go out',
       );
-    }
-  });
+    },
+    { ask: askToCancel },
+  );
 
-  const remove = useAction(async () => {
-    if (
-      await confirm({
-        title: 'Delete this memory?',
-        message: deletionWarning(memory),
-        confirmLabel: 'Delete',
-        cancelLabel: 'Keep it',
-        danger: true,
-      })
-    ) {
+  const remove = useAction(
+    async () => {
       await outbox.discard(memoryId);
       if (navigation.isFocused()) navigation.goBack();
       showToast('Memory deleted');
-    }
-  });
+    },
+    { ask: askToDelete(status) },
+  );
 
   const copy = useAction(async () =>
     navigation.push('Compose', { memoryId: await outbox.copy(memoryId) }),
