@@ -46,9 +46,13 @@ jest.mock('firebase/firestore', () => {
   });
   return {
     doc: (_db: unknown, name: string) => stored(mockRecords[name]?.[0]),
-    collection: (_db: unknown, name: string) => mockRecords[name] ?? [],
+    collection: (_db: unknown, name: string) => ({
+      metadata,
+      docs: (mockRecords[name] ?? []).map(stored),
+    }),
     where() {},
-    query: (records: any[]) => ({ metadata, docs: records.map(stored) }),
+    limit() {},
+    query: (snapshot: unknown) => snapshot,
     onSnapshot(snapshot: unknown, _options: unknown, receive: (snapshot: unknown) => void) {
       receive(snapshot);
       return () => {};

@@ -10,13 +10,15 @@ import {
   type QuerySnapshot,
 } from 'firebase/firestore';
 import type { Files } from '@/services/files';
-import { changedSince, owned, type MirroredName } from './queries';
+import { changedSince, owned, pageOf, type MirroredName } from './queries';
 import { readRecord } from './readRecord';
 import { openRecordCache, type Change, type RecordCache } from './recordCache';
 
 /** A write can land a little after the time it is stamped with, so the last moments are read again. */
 const SETTLE_MS = 5_000;
 const RETRY_MS = 10_000;
+/** A long read goes in pages, so that a dropped connection costs one page and not all. */
+const PAGE = 1_000;
 
 export interface Mirror<C extends MirroredName> extends Pick<
   RecordCache<RecordOf<C>>,
@@ -72,10 +74,18 @@ export async function openMirror<C extends MirroredName>(
     if (count !== held && count !== cache.size()) listen(null);
   }
 
-  function listen(since: number | null): void {
+  /** Only the order of change is safe to page in, since a record that changes moves to its end. */
+  function turnPage({ docs }: QuerySnapshot, inOrderOfChange: boolean): void {
+    const last = inOrderOfChange ? docs[PAGE - 1] : undefined;
+    const reached = last ? Math.min(changedAt(last), Date.now() - SETTLE_MS) : 0;
+    cache[last ? 'apply' : 'replace'](docs.map(changeOf), reached).catch(ignore);
+    listen(reached, last);
+  }
+
+  function listen(since: number | null, after?: DocumentSnapshot): void {
     stop();
     if (closed) return;
-    let next = since ?? 0;
+    let next = after ? changedAt(after) + 1 : (since ?? 0);
 
     function receive(snapshot: QuerySnapshot): void {
       if (snapshot.metadata.fromCache) {
@@ -84,6 +94,7 @@ export async function openMirror<C extends MirroredName>(
         else if (snapshot.empty) cache.store.setState({ failed: true });
         return;
       }
+      if (snapshot.size === PAGE) return turnPage(snapshot, since !== null);
       const changes = connected ? snapshot.docChanges() : [];
       if (changes.some(({ type }) => type === 'removed')) return listen(null);
       const documents = connected ? changes.map((change) => change.doc) : snapshot.docs;
@@ -107,11 +118,16 @@ export async function openMirror<C extends MirroredName>(
     }
 
     const query = since === null ? owned(db, name, uid) : changedSince(db, name, uid, since);
-    unsubscribe = onSnapshot(query, { includeMetadataChanges: true }, receive, () => {
-      stop();
-      cache.store.setState({ failed: true });
-      timer = setTimeout(follow, RETRY_MS);
-    });
+    unsubscribe = onSnapshot(
+      pageOf(query, PAGE, after),
+      { includeMetadataChanges: true },
+      receive,
+      () => {
+        stop();
+        cache.store.setState({ failed: true });
+        timer = setTimeout(follow, RETRY_MS);
+      },
+    );
   }
 
   function follow(): void {

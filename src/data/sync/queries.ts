@@ -1,6 +1,15 @@
 import type { CollectionName } from '@domain/collections';
 import { compoundQueries, type Lookup } from '@domain/queries';
-import { collection, query, where, type Firestore, type Query } from 'firebase/firestore';
+import {
+  collection,
+  limit,
+  query,
+  startAfter,
+  where,
+  type DocumentSnapshot,
+  type Firestore,
+  type Query,
+} from 'firebase/firestore';
 
 const changeQueries = {
   memories: compoundQueries.changedMemories,
@@ -29,4 +38,8 @@ export function changedSince(
   since: number,
 ): Query {
   return query(owned(db, name, ownerId), where(changeQueries[name].range, '>=', new Date(since)));
+}
+
+export function pageOf(all: Query, size: number, after?: DocumentSnapshot): Query {
+  return query(all, ...(after ? [startAfter(after)] : []), limit(size));
 }
