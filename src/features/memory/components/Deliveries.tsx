@@ -10,7 +10,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { Skeleton } from '@/components/Skeleton';
 import { byName } from '@/data/people/directory';
 import { useDirectory } from '@/data/people/useDirectory';
-import { useLiveRecords } from '@/data/sync/liveRecords';
+import type { Live } from '@/data/sync/liveRecords';
 import { useOnline } from '@/lib/network';
 import { useNow } from '@/lib/useNow';
 import { useDeliveryMenu } from '../hooks/useDeliveryMenu';
@@ -25,8 +25,8 @@ interface Opened {
   turn: number;
 }
 
-export function Deliveries({ memoryId }: { memoryId: string }): ReactElement {
-  const { data, failed, retry } = useLiveRecords('deliveries', { memoryId });
+export function Deliveries({ deliveries }: { deliveries: Live<Delivery[]> }): ReactElement {
+  const { data, failed, retry } = deliveries;
   const { peopleById } = useDirectory();
   const online = useOnline();
   const now = useNow();

@@ -11,6 +11,7 @@ import type { MemoryView } from '@/data/memories/memoryView';
 import { WithMemory } from '@/data/memories/WithMemory';
 import { useRoutes } from '@/data/people/useRoutes';
 import { useSession } from '@/data/session/session';
+import { useLiveRecords } from '@/data/sync/liveRecords';
 import type { ScreenProps } from '@/lib/routes';
 import { spacing } from '@/lib/tokens';
 import { Deliveries } from '../components/Deliveries';
@@ -34,6 +35,8 @@ function MemoryDetail({
   const { cells, menu, primary, cancel } = useMemoryActions(memory, routes);
   const [menuOpen, setMenuOpen] = useState(false);
   const { id, kind, status, unseen } = memory;
+  // Heard from before it is sent, so that its deliveries show in the same moment as its status.
+  const deliveries = useLiveRecords('deliveries', { memoryId: id });
   const pictured = kind === 'video' || kind === 'photo';
   const openMenu = (): void => setMenuOpen(true);
 
@@ -66,7 +69,7 @@ function MemoryDetail({
         <UploadStatus memory={memory} />
         <Story memory={memory} />
         {status === 'sent' ? (
-          <Deliveries memoryId={id} />
+          <Deliveries deliveries={deliveries} />
         ) : (
           <Outlook memory={memory} routes={routes} />
         )}
