@@ -52,8 +52,10 @@ const playwright: Runner = {
       PLAYWRIGHT_JSON_OUTPUT_FILE: report,
     }),
   report: z
-    .object({ stats: z.object({ expected: z.number(), unexpected: z.number() }) })
-    .transform(({ stats }) => ({ passed: stats.expected, failed: stats.unexpected })),
+    .object({
+      stats: z.object({ expected: z.number(), flaky: z.number(), unexpected: z.number() }),
+    })
+    .transform(({ stats }) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected })),
 };
 
 async function testFiles(filters: string[]): Promise<string[]> {

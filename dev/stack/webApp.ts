@@ -35,6 +35,9 @@ export async function serveBuiltApp(stack: Stack): Promise<void> {
   const command = tool('expo', 'export', '--platform', 'web', '--output-dir', folder);
   if (!(await run(command, EXPO_ENVIRONMENT, EXPO_ROOT)))
     throw new PlainError('The app did not build.');
-  const server = express().use(express.static(folder)).listen(stack.ports.app, stack.listenHost);
+  const server = express()
+    .use(express.static(folder))
+    .use('/link', (_request, response) => response.sendFile('index.html', { root: folder }))
+    .listen(stack.ports.app, stack.listenHost);
   await once(server, 'listening');
 }
