@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { channelSchema } from '../channels';
+import { limits } from '../limits';
 import { id } from '../records/fields';
 import { timingSchema } from '../timing';
 import type { CallShape } from './define';
@@ -25,6 +26,14 @@ export const memoryCalls = {
       chosenAt: z.int(),
       /** The phone's clock as it calls, which tells a slow clock from a long time offline. */
       phoneNow: z.int().optional(),
+      /** Whom the phone expects it to reach. That only saves round trips: the stored memory decides. */
+      expected: z
+        .object({
+          personIds: z.array(id).max(limits.recipients),
+          groupIds: z.array(id).max(limits.groupsPerMemory),
+        })
+        .optional()
+        .catch(undefined),
     }),
     output: z.null(),
   },

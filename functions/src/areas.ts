@@ -1,7 +1,7 @@
 import { accountArea } from './account';
 import { appleArea } from './apple';
 import { deliveryArea } from './delivery';
-import type { Area, Handlers } from './lib/area';
+import type { Area, Handlers, ReadsAhead } from './lib/area';
 import { mediaArea } from './media';
 import { pagesArea } from './pages';
 import { sparksArea } from './sparks';
@@ -23,3 +23,5 @@ export const handlers: Handlers = {
   ...accountArea.handlers,
   ...appleArea.handlers,
 };
+
+export const readsAhead: ReadsAhead = deliveryArea.readsAhead;

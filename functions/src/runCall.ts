@@ -1,10 +1,11 @@
 import { calls, type CallName, type CallOutput, type CheckedInput } from '@domain/calls';
+import { parseRecord } from '@domain/collections';
 import { acceptsSignIn } from '@domain/records/account';
 import { Refusal } from '@domain/refusal';
 import { z } from 'zod';
-import { handlers } from './areas';
+import { handlers, readsAhead } from './areas';
 import type { Deps } from './lib/deps';
-import { read } from './lib/records';
+import { refOf } from './lib/records';
 
 export interface Caller {
   uid: string;
@@ -16,21 +17,40 @@ const envelope = z.object({
   input: z.unknown(),
 });
 
-function checked<T>(schema: z.ZodType<T>, value: unknown): T {
-  const result = schema.safeParse(value, {
-    error: (issue) => `The request has no valid ${issue.path?.join('.') || 'content'}.`,
-  });
-  if (result.success) return result.data;
-  throw new Refusal('invalid-argument', result.error.issues[0]?.message ?? result.error.message);
+const wording = {
+  error: (issue: { path?: PropertyKey[] }) =>
+    `The request has no valid ${issue.path?.join('.') || 'content'}.`,
+};
+
+function malformed(error: z.ZodError): Refusal {
+  return new Refusal('invalid-argument', error.issues[0]?.message ?? error.message);
 }
 
-function handle<N extends CallName>(
+function signedOut(): Refusal {
+  return new Refusal('unauthenticated', 'You have been signed out. Sign in again to go on.');
+}
+
+async function handle<N extends CallName>(
   deps: Deps,
-  uid: string,
+  { uid, signedInAt }: Caller,
   name: N,
-  input: unknown,
+  sent: unknown,
 ): Promise<CallOutput<N>> {
-  return handlers[name](deps, uid, checked<unknown>(calls[name].input, input) as CheckedInput<N>);
+  const { data, error } = calls[name].input.safeParse(sent, wording);
+  const input = data as CheckedInput<N>;
+  const wanted = error ? [] : (readsAhead[name]?.(uid, input) ?? []);
+  const documents = await deps.db.getAll(
+    refOf(deps, 'accounts', uid),
+    ...wanted.map((record) => refOf(deps, ...record)),
+  );
+  const [account] = documents;
+  if (!account || !acceptsSignIn(parseRecord('accounts', account), signedInAt)) throw signedOut();
+  if (error) throw malformed(error);
+  // Only for a call that asked: a slow one, such as an upload, must see the account afresh.
+  const readAhead = wanted.length
+    ? new Map(documents.map((document) => [document.ref.path, document]))
+    : undefined;
+  return handlers[name]({ ...deps, readAhead }, uid, input);
 }
 
 /** The one door for calls from the app: checks who is calling and what they sent, then answers. */
@@ -39,9 +59,8 @@ export async function runCall(
   caller: Caller | null,
   request: unknown,
 ): Promise<unknown> {
-  if (!caller || !acceptsSignIn(await read(deps, 'accounts', caller.uid), caller.signedInAt)) {
-    throw new Refusal('unauthenticated', 'You have been signed out. Sign in again to go on.');
-  }
-  const { name, input } = checked(envelope, request);
-  return handle(deps, caller.uid, name, input);
+  if (!caller) throw signedOut();
+  const { data, error } = envelope.safeParse(request, wording);
+  if (error) throw malformed(error);
+  return handle(deps, caller, data.name, data.input);
 }

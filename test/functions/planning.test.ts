@@ -200,3 +200,19 @@ test('a memory whose file was damaged says so when its time comes', async ({ h }
   expect(mails()).toEqual([]);
   expect(notices()).toMatchObject([{ text: expect.stringContaining(mediaProblem) }]);
 });
+
+test('whom the phone expects changes nothing about who gets it', async ({ h }) => {
+  const owner = await h.owner();
+  const [ada, jonas, stranger] = await Promise.all(
+    [owner.id, owner.id, 'other'].map((id) => h.person(id)),
+  );
+  const { id: memoryId } = await h.memory(owner.id, { personIds: [ada.id] });
+  const expected = { personIds: [jonas.id, stranger.id, jonas.id], groupIds: ['gone'] };
+  await h.call(owner.id, 'planMemory', {
+    memoryId,
+    timing: { mode: 'now' },
+    chosenAt: 1,
+    expected,
+  });
+  expect([ada, jonas, stranger].map(({ email }) => h.inbox.to(email).length)).toEqual([1, 0, 0]);
+});

@@ -7,7 +7,7 @@ import { sendersOf } from './dispatch/routes';
 import { sweepQueue } from './dispatch/sweepDue';
 import { resendDelivery, revokeDelivery } from './links';
 import { discardNotices, noticeQueue } from './notices';
-import { cancelMemory, planMemory } from './planMemory';
+import { cancelMemory, planMemory, planReads } from './planMemory';
 import { remindOwners } from './reminders';
 
 export const deliveryArea = {
@@ -24,6 +24,7 @@ export const deliveryArea = {
     revokeDelivery,
     resendDelivery,
   },
+  readsAhead: { planMemory: planReads },
   chores: {
     releaseMemories,
     sendDeliveries: sweepQueue(deliveryQueue),

@@ -3,7 +3,7 @@ import { MINUTE } from '@domain/limits';
 import type { Memory } from '@domain/records/memory';
 import { Refusal } from '@domain/refusal';
 import { isUnsent, planFor, timingProblem } from '@domain/timing';
-import type { Handler } from '../lib/area';
+import type { Handler, RecordName } from '../lib/area';
 import { commitAndSend } from './dispatch/courier';
 import { checkRecipientCount, recipientsOf, requireOwn } from './owners';
 import { cancel, release } from './release';
@@ -34,6 +34,19 @@ function tooLate({ status }: Memory): Refusal {
       ? 'This memory has already been sent. You can still revoke its links.'
       : 'This memory was cancelled. Use it again to make a new draft.',
   );
+}
+
+export function planReads(
+  uid: string,
+  { memoryId, expected }: CheckedInput<'planMemory'>,
+): RecordName[] {
+  const { personIds = [], groupIds = [] } = expected ?? {};
+  return [
+    ['users', uid],
+    ['memories', memoryId],
+    ...groupIds.map((id): RecordName => ['groups', id]),
+    ...personIds.map((id): RecordName => ['people', id]),
+  ];
 }
 
 export const planMemory: Handler<'planMemory'> = (deps, uid, input) =>

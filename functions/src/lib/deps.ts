@@ -1,5 +1,5 @@
 import type { Auth } from 'firebase-admin/auth';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import type { Mailer, Notifier, SmsSender } from '../delivery/senders';
 import type { ObjectStore } from '../media/objectStore';
 import type { Log } from './log';
@@ -18,4 +18,6 @@ export interface Deps {
   assetFolder: string;
   clock: () => number;
   log: Log;
+  /** Within a call: what was read along with the caller's account, by path. Each serves once. */
+  readAhead?: Map<string, DocumentSnapshot>;
 }

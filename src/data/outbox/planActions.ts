@@ -5,7 +5,7 @@ import { requireConnection } from '../server/errors';
 import { recordKey, type OutboxContext } from './context';
 import type { DirectoryActions } from './directoryActions';
 import type { EditActions } from './editActions';
-import { saveChanges } from './recordJobs';
+import { callPlan, saveChanges } from './recordJobs';
 import { newEntry } from './state';
 
 /**
@@ -88,7 +88,7 @@ export function planActions(
     await onServer(id, async () => {
       await saveChanges(context, id);
       if (changes) await saveAtOnce(id, changes);
-      await remote.call('planMemory', { memoryId: id, timing, chosenAt, phoneNow: clock() });
+      await callPlan(context, id, { timing, chosenAt });
       storage.patch(id, { choice: { timing, chosenAt, stage: 'accepted' }, problem: null });
     });
   }

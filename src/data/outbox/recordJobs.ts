@@ -1,10 +1,10 @@
-import { audienceIds } from '@domain/recipients';
+import { audienceIds, type Audience } from '@domain/recipients';
 import { Refusal } from '@domain/refusal';
 import { recordKey, type OutboxContext } from './context';
 import { draftOf } from './draft';
 import type { Job } from './jobRunner';
 import { refusalMessage } from './refusals';
-import { without, type MemoryEntry } from './state';
+import { without, type Choice, type MemoryEntry } from './state';
 
 /** A choice that waited longer than this for a connection may have been overtaken. */
 const FRESH_CHOICE_MS = 10_000;
@@ -43,22 +43,41 @@ export async function saveChanges(context: OutboxContext, id: string): Promise<v
   storage.patch(id, { place: 'server', saved: storage.entry(id)?.changes === changes });
 }
 
-/** The people and groups of a memory whose changes are still on this phone. */
-function awaitedIds({ storage, remote }: OutboxContext, id: string): string[] {
-  const { people, groups } = storage.store.getState();
-  const audience = {
+/** A memory's groups, and everyone that it is for, as far as this phone knows. */
+function everyoneOf({ storage, remote }: OutboxContext, id: string): Audience {
+  const chosen = {
     personIds: [],
     groupIds: [],
     ...remote.knownMemory(id),
     ...storage.entry(id)?.changes,
   };
-  return [...audience.groupIds, ...audienceIds(audience, remote.knownGroups())].filter(
-    (recordId) => recordId in people || recordId in groups,
-  );
+  return { groupIds: chosen.groupIds, personIds: audienceIds(chosen, remote.knownGroups()) };
+}
+
+/** The people and groups of a memory whose changes are still on this phone. */
+function awaitedIds(context: OutboxContext, id: string): string[] {
+  const { people, groups } = context.storage.store.getState();
+  const { groupIds, personIds } = everyoneOf(context, id);
+  return [...groupIds, ...personIds].filter((recordId) => recordId in people || recordId in groups);
+}
+
+export async function callPlan(
+  context: OutboxContext,
+  memoryId: string,
+  { timing, chosenAt }: Omit<Choice, 'stage'>,
+): Promise<void> {
+  const expected = everyoneOf(context, memoryId);
+  await context.remote.call('planMemory', {
+    memoryId,
+    timing,
+    chosenAt,
+    expected,
+    phoneNow: context.clock(),
+  });
 }
 
 async function tellTiming(context: OutboxContext, id: string): Promise<void> {
-  const { storage, remote } = context;
+  const { storage } = context;
   const choice = storage.entry(id)?.choice;
   if (!choice) return;
   if (awaitedIds(context, id).length) {
@@ -72,12 +91,7 @@ async function tellTiming(context: OutboxContext, id: string): Promise<void> {
   if (latest?.choice !== choice || !latest.saved || awaitedIds(context, id).length) return;
   storage.patch(id, { choice: { ...choice, stage: 'asked' } });
   await storage.save();
-  await remote.call('planMemory', {
-    memoryId: id,
-    timing: choice.timing,
-    chosenAt: choice.chosenAt,
-    phoneNow: context.clock(),
-  });
+  await callPlan(context, id, choice);
   if (storage.entry(id)?.choice?.chosenAt === choice.chosenAt)
     storage.patch(id, { choice: { ...choice, stage: 'accepted' } });
 }

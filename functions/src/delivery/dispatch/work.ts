@@ -94,6 +94,8 @@ export class Work {
   }
 
   private load(entry: Entry): Promise<void> {
+    entry.snapshot = this.deps.readAhead?.get(entry.ref.path);
+    if (this.deps.readAhead?.delete(entry.ref.path)) return Promise.resolve();
     if (!this.trip) {
       const entries: Entry[] = [];
       this.trip = { entries, done: nextTurn().then(() => this.fetch(entries)) };
