@@ -59,6 +59,7 @@ jest.mock('firebase/firestore', () => {
     },
     // Writes stay in the outbox.
     runTransaction: () => new Promise(() => {}),
+    getDocFromServer: () => new Promise(() => {}),
   };
 });
 

@@ -5,6 +5,7 @@ import { Refusal } from '@domain/refusal';
 import { isUnsent } from '@domain/timing';
 import {
   doc,
+  getDocFromServer,
   type FirestoreError,
   runTransaction,
   serverTimestamp,
@@ -45,9 +46,10 @@ export function firestoreRemote(
     return changed({ ...fields, ownerId: uid, createdAt: createdAt ?? undefined });
   }
 
-  async function writeMemory(tx: Transaction, write: MemoryWrite): Promise<void> {
+  /** Read apart from the write, which the arrival of its own file would make fail. The rules guard it. */
+  async function saveMemory(write: MemoryWrite): Promise<void> {
     const { id, draft, changes } = write;
-    const snapshot = await tx.get(doc(db, 'memories', id));
+    const snapshot = await getDocFromServer(doc(db, 'memories', id));
     await write.beforeWrite();
     const memory = parseRecord('memories', snapshot);
     if (memory) {
@@ -61,21 +63,23 @@ export function firestoreRemote(
           `This memory was ${memory.status} before your latest changes arrived.`,
         );
       }
-      tx.update(snapshot.ref, changed(changes));
+      await transact((tx) => tx.update(snapshot.ref, changed(changes)));
     } else if (draft) {
       if (snapshot.exists())
         throw new Refusal('not-found', 'This memory was deleted on another device.');
       const durationSec = draft.durationSec && Math.max(1, Math.round(draft.durationSec));
-      tx.set(
-        snapshot.ref,
-        ownedRecord({ ...draft, durationSec, status: 'draft' }, draft.createdAt),
+      await transact((tx) =>
+        tx.set(
+          snapshot.ref,
+          ownedRecord({ ...draft, durationSec, status: 'draft' }, draft.createdAt),
+        ),
       );
     }
   }
 
   return {
     call,
-    saveMemory: (write) => transact((tx) => writeMemory(tx, write)),
+    saveMemory,
     async savePeople(entries) {
       await transact(async (tx) => {
         // A change to someone who was deleted on another device is dropped: the deletion stands.
