@@ -100,7 +100,6 @@ export async function openMirror<C extends MirroredName>(
       const documents = connected ? changes.map((change) => change.doc) : snapshot.docs;
       const whole = !connected && since === null;
       connected = true;
-      counted ||= whole;
 
       next = documents.reduce(
         (latest, document) => Math.max(latest, changedAt(document) + 1),
