@@ -12,9 +12,6 @@ export default defineConfig({
   tsconfig: path.join(__dirname, 'tsconfig.json'),
   outputDir: path.join(__dirname, 'test-results', process.env.TILLTHEN_RUN),
   forbidOnly: Boolean(process.env.CI),
-  // The Firestore emulator never tells a listener of a write that was landing as it attached.
-  // A test that passes on its second try is still listed, as flaky.
-  retries: process.env.CI ? 1 : 0,
   workers: 1,
   reporter: 'list',
   timeout: 240_000,

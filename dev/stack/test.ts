@@ -53,9 +53,9 @@ const playwright: Runner = {
     }),
   report: z
     .object({
-      stats: z.object({ expected: z.number(), flaky: z.number(), unexpected: z.number() }),
+      stats: z.object({ expected: z.number(), unexpected: z.number() }),
     })
-    .transform(({ stats }) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected })),
+    .transform(({ stats }) => ({ passed: stats.expected, failed: stats.unexpected })),
 };
 
 async function testFiles(filters: string[]): Promise<string[]> {
