@@ -24,12 +24,17 @@ const LONG_DATE = { day: 'numeric', month: 'long', year: 'numeric' } as const;
 // Making a formatter costs far more than using one. The device's is not kept: its zone can change.
 const longDateByZone = new Map<string | undefined, Intl.DateTimeFormat>();
 
-/** "7 January 2027", in the given zone or else the device's. */
-export function formatLongDate(at: number, timeZone?: string): string {
+/** Throws where there is no such zone. */
+export function longDateIn(timeZone?: string): Intl.DateTimeFormat {
   const formatter =
     longDateByZone.get(timeZone) ?? new Intl.DateTimeFormat('en-GB', { ...LONG_DATE, timeZone });
   if (timeZone) longDateByZone.set(timeZone, formatter);
-  return formatter.format(at);
+  return formatter;
+}
+
+/** "7 January 2027", in the given zone or else the device's. */
+export function formatLongDate(at: number, timeZone?: string): string {
+  return longDateIn(timeZone).format(at);
 }
 
 export const kindLabels: Record<MemoryKind, string> = {

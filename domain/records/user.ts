@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { longDateIn } from '../format';
 import { limits } from '../limits';
 import { typedLine } from '../text';
 import { instant, maybe } from './fields';
 
 function isTimeZone(timeZone: string): boolean {
   try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    return Boolean(longDateIn(timeZone));
   } catch {
     return false;
   }
