@@ -33,7 +33,10 @@ export async function startSmtpInbox() {
     },
     async onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address).join();
-      const raw = await buffer(stream);
+      stream.on('data', ({ length }) => (inbox.bytesReceived += length));
+      const raw = await buffer(stream).catch(() => null);
+      // The client hung up before the mail's end.
+      if (!raw) return;
       const parsed = await simpleParser(raw, { skipTextToHtml: true, skipHtmlToText: true });
       const { subject = '', text = '', html, messageId = '' } = parsed;
       inbox.mails.push({ to, subject, text, html: html || '', messageId, raw: `${raw}`, parsed });
@@ -46,6 +49,8 @@ export async function startSmtpInbox() {
 
   const inbox = {
     url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}?ignoreTLS=true`,
+    /** Of mails, the unfinished ones included. */
+    bytesReceived: 0,
     mails: [] as ReceivedMail[],
     to: (address: string): ReceivedMail[] => inbox.mails.filter(({ to }) => to === address),
     answer: (_address: string): Answer | Promise<Answer> => 'accept',

@@ -10,6 +10,8 @@ export interface Mail {
   /** The part before the "@". It is the same on every attempt, so a mailbox can fold a repeat. */
   messageId: string;
   stopUrl: string | null;
+  /** The server may be told whom a mail is for, but gets no byte of it unless this gives true. */
+  cleared?: Promise<boolean>;
 }
 
 export interface Mailer {

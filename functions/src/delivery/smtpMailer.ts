@@ -1,7 +1,9 @@
 import type { Failure } from '@domain/records/delivery';
 import { cleanLine } from '@domain/text';
+import { Duplex, type Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { createTransport, type NodemailerError } from 'nodemailer';
-import { Undelivered, type Mailer } from './senders';
+import { Undelivered, type Mail, type Mailer } from './senders';
 
 export interface SmtpOptions {
   /** TLS is required unless it ends in `?ignoreTLS=true`. */
@@ -37,6 +39,13 @@ function failureOf({ code, command, response = '', responseCode }: NodemailerErr
   return [501, 550, 551, 553].includes(responseCode ?? 0) ? 'addressNotFound' : 'refused';
 }
 
+/** An error in its place ends the connection, and a server keeps nothing of an unfinished mail. */
+async function onceCleared(message: Readable, cleared: Promise<boolean>): Promise<Buffer> {
+  const [whole, mayLeave] = await Promise.all([buffer(message), cleared]);
+  if (!mayLeave) throw new Error('The mail was held back.');
+  return whole;
+}
+
 export function createSmtpMailer({ url, from, silenceMs = 20_000 }: SmtpOptions): SmtpMailer {
   const domain = from.slice(from.lastIndexOf('@') + 1);
   const transport = createTransport({
@@ -55,8 +64,14 @@ export function createSmtpMailer({ url, from, silenceMs = 20_000 }: SmtpOptions)
     disableUrlAccess: true,
   });
 
+  transport.use('stream', ({ data, message }, done) => {
+    const { cleared } = data as Pick<Mail, 'cleared'>;
+    if (cleared) message.processFunc((input) => Duplex.from(onceCleared(input, cleared)));
+    done();
+  });
+
   return {
-    async send({ to, fromName, subject, html, text, messageId, stopUrl }) {
+    async send({ to, fromName, subject, html, text, messageId, stopUrl, cleared }) {
       if (!ONE_ADDRESS.test(to)) throw new Undelivered('addressNotFound');
       await transport
         .sendMail({
@@ -73,6 +88,7 @@ export function createSmtpMailer({ url, from, silenceMs = 20_000 }: SmtpOptions)
               'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
             }),
           },
+          ...{ cleared },
           signal: AbortSignal.timeout(DEADLINE_MS),
         })
         .catch((error: NodemailerError) => {

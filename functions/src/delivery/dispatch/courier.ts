@@ -1,5 +1,5 @@
 import { MINUTE } from '@domain/limits';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import type { Deps } from '../../lib/deps';
 import { isLive } from '../owners';
 import { LEASE_MS } from './claim';
@@ -44,13 +44,17 @@ export class Courier {
   }
 
   /** Resolves once the change is stored, as its messages begin to leave. */
-  async commit(change: (work: Work) => Promise<unknown>): Promise<void> {
+  private async commit(change: (work: Work) => Promise<unknown>): Promise<void> {
     const { claims } = await atomically(this.deps, change);
-    for (const claim of claims) {
-      this.lagMs = Math.max(this.lagMs, claim.claimedAt - claim.dueAt);
-      const sending = this.send(claim).finally(() => this.sending.delete(sending));
-      this.sending.add(sending);
-    }
+    this.start(claims, Promise.resolve(true));
+  }
+
+  /**
+   * For someone who is waiting: a mail is composed, and the server is reached, while the commit is
+   * on its way. The mail itself leaves only once the change is stored.
+   */
+  async commitInHaste(change: (work: Work) => Promise<unknown>): Promise<void> {
+    await atomically(this.deps, change, ({ claims }, stored) => this.start(claims, stored));
   }
 
   /** One commit for all items. If it fails, each half is tried, until a bad record stands alone. */
@@ -81,17 +85,30 @@ export class Courier {
       await Promise.all([...this.sending, this.recording]);
   }
 
-  private async send(claim: Claim): Promise<void> {
-    let outcome = await this.attempt(claim, claim.route);
-    if (outcome?.failure && claim.fallback) outcome = await this.attempt(claim, claim.fallback);
+  private start(claims: readonly Claim[], stored: Promise<boolean>): void {
+    for (const claim of claims) {
+      this.lagMs = Math.max(this.lagMs, claim.claimedAt - claim.dueAt);
+      const sending = this.send(claim, stored).finally(() => this.sending.delete(sending));
+      this.sending.add(sending);
+    }
+  }
+
+  private async send(claim: Claim, stored: Promise<boolean>): Promise<void> {
+    let outcome = await this.attempt(claim, claim.route, stored);
+    if (!(await stored)) return;
+    if (outcome?.failure && claim.fallback)
+      outcome = await this.attempt(claim, claim.fallback, stored);
     this.outcomes.push({ id: claim.id, claim, outcome });
     this.recording ??= this.record();
   }
 
-  private attempt(claim: Claim, route: Route): Promise<Outcome> {
-    return this.lanes(route, async () =>
-      (await this.mayLeave(claim)) ? transmit(this.deps, claim, route) : null,
-    );
+  private attempt(claim: Claim, route: Route, stored: Promise<boolean>): Promise<Outcome> {
+    return this.lanes(route, async () => {
+      const cleared = stored.then((isStored) => isStored && this.mayLeave(claim));
+      // Waiting a turn also lets the commit set out first.
+      const committing = await Promise.race([stored.then(() => false), nextTurn(true)]);
+      return committing || (await cleared) ? transmit(this.deps, claim, route, cleared) : null;
+    });
   }
 
   private async mayLeave(claim: Claim): Promise<boolean> {
@@ -122,7 +139,6 @@ export async function commitAndSend(
   change: (work: Work) => Promise<unknown>,
 ): Promise<null> {
   const courier = new Courier(deps);
-  await courier.commit(change);
-  await courier.finish();
+  await courier.commitInHaste(change).finally(() => courier.finish());
   return null;
 }

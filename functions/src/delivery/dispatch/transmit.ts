@@ -12,10 +12,15 @@ async function pushTimeout(): Promise<never> {
   throw new Undelivered('unreachable');
 }
 
-async function send(deps: Deps, { message, stopUrl }: Claim, route: Route): Promise<void> {
+async function send(
+  deps: Deps,
+  { message, stopUrl }: Claim,
+  { channel, target }: Route,
+  cleared: Promise<boolean>,
+): Promise<void> {
   const { mailer, sms, notifier } = deps;
-  const { channel, target } = route;
-  if (channel === 'email') return mailer.send(asMail(message, target, stopUrl));
+  if (channel === 'email') return mailer.send({ ...asMail(message, target, stopUrl), cleared });
+  if (!(await cleared)) return;
   if (channel === 'sms' && sms) return sms.send(target, asText(message));
   if (channel === 'push' && notifier) {
     const { title, body } = asPush(message);
@@ -24,12 +29,18 @@ async function send(deps: Deps, { message, stopUrl }: Claim, route: Route): Prom
   throw new Undelivered('noChannel');
 }
 
-/** One attempt by one route. It never rejects. */
-export async function transmit(deps: Deps, claim: Claim, route: Route): Promise<Outcome> {
+/** One attempt by one route, or none if `cleared` gives false. It never rejects. */
+export async function transmit(
+  deps: Deps,
+  claim: Claim,
+  route: Route,
+  cleared: Promise<boolean>,
+): Promise<Outcome> {
   try {
-    await send(deps, claim, route);
-    return { route, failure: null };
+    await send(deps, claim, route, cleared);
+    return (await cleared) ? { route, failure: null } : null;
   } catch (error) {
+    if (!(await cleared)) return null;
     const failure = error instanceof Undelivered ? error.failure : 'unreachable';
     const { queue, id } = claim;
     const { channel } = route;

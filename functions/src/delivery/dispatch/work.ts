@@ -118,13 +118,28 @@ const CONFLICTS: unknown[] = [
   GrpcStatus.ABORTED,
 ];
 
-/** Runs `change` and commits it, from fresh reads each time that another writer got in first. */
-export function atomically(deps: Deps, change: (work: Work) => Promise<unknown>): Promise<Work> {
+/**
+ * Runs `change` and commits it, from fresh reads each time that another writer got in first.
+ * `meanwhile` is called as each commit sets out, with whether it turns out to be stored.
+ */
+export function atomically(
+  deps: Deps,
+  change: (work: Work) => Promise<unknown>,
+  meanwhile?: (work: Work, stored: Promise<boolean>) => void,
+): Promise<Work> {
   return pRetry(
     async () => {
       const work = new Work(deps);
       await change(work);
-      await work.commit();
+      const commit = work.commit();
+      meanwhile?.(
+        work,
+        commit.then(
+          () => true,
+          () => false,
+        ),
+      );
+      await commit;
       return work;
     },
     {
