@@ -21,6 +21,7 @@ export async function buildPageAssets(outDir: string): Promise<void> {
         'styles/site.css',
         'styles/fonts.css',
         'browser/memory.ts',
+        'browser/longVideo.ts',
         'browser/answer.ts',
         '../account/export/archive/archive.css',
         '../account/export/archive/archive.ts',

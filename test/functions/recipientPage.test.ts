@@ -7,7 +7,7 @@ import { newToken } from '../../functions/src/lib/tokens';
 import { createSite } from '../../functions/src/site';
 import { describe, expect, test } from '../support/harnessTest';
 import { listen } from '../support/listen';
-import { headingOf, postForm, sentMemory } from '../support/pageFixtures';
+import { headingOf, longVideo, postForm, sentMemory } from '../support/pageFixtures';
 
 const GONE = 'This memory is no longer available';
 const markupAt = async (url: string) => (await fetch(url)).text();
@@ -39,8 +39,8 @@ describe('the page', () => {
 
   test('is private, compressed and under 14 KB for every kind', async ({ h }) => {
     const owner = await h.owner();
-    for (const kind of memoryKinds) {
-      const response = await fetch((await sentMemory(h, owner.id, { kind })).url);
+    for (const fields of [...memoryKinds.map((kind) => ({ kind })), longVideo()]) {
+      const response = await fetch((await sentMemory(h, owner.id, fields)).url);
       expect(Object.fromEntries(response.headers)).toMatchObject({
         'cache-control': 'private, no-store',
         'referrer-policy': 'no-referrer',
@@ -141,7 +141,18 @@ test('revoked, expired, deleted and unknown links get one answer, at every addre
     ...links,
     ...[newToken(), 'cut-short', '%E0'].map((token) => linkTo(h.pagesUrl, 'memory', token)),
   ]) {
-    for (const rest of ['', '/media', '/screen', '/cover', '/sender', '/keep', '/words', '/app']) {
+    for (const rest of [
+      '',
+      '/media',
+      '/screen',
+      '/cover',
+      '/sender',
+      '/keep',
+      '/words',
+      '/app',
+      '/stream?at=0',
+      '/stream?at=soon',
+    ]) {
       const response = await fetch(url + rest);
       answers.add(`${response.status} ${await response.text()}`);
     }

@@ -64,6 +64,20 @@ const contentsOf: Record<MemoryKind, () => Promise<Contents>> = {
   }),
 };
 
+/**
+ * Three minutes of H.264 with B-frames and a key frame every four seconds, and silence in AAC. It is
+ * a MOV that is stored sideways. Upright, it is blue with a red quarter at the top right.
+ */
+export const longVideo = () =>
+  ({
+    kind: 'video',
+    bytes: pageFixture('long-upright.mov'),
+    mimeType: 'video/quicktime',
+    durationSec: 180,
+    width: 64,
+    height: 96,
+  }) as const;
+
 /** A memory that has gone to one person, with real media of its kind, and that person's link. */
 export async function sentMemory(
   site: Site,

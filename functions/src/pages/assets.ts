@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Deps } from '../lib/deps';
 import { basePath } from './paths';
 
-export type ScriptName = 'memory' | 'answer';
+export type ScriptName = 'memory' | 'longVideo' | 'answer';
 
 /** Styles and scripts go inside each page, so that its first response is all that reading needs. */
 export interface PageAssets {
@@ -21,7 +21,11 @@ function load(deps: Deps): PageAssets {
   return {
     css: text('fonts.css').replaceAll('./fonts/', `${basePath(deps)}/fonts/`) + site,
     offlineCss: text('fonts-embedded.css') + site,
-    scripts: { memory: text('memory.js'), answer: text('answer.js') },
+    scripts: {
+      memory: text('memory.js'),
+      longVideo: text('longVideo.js'),
+      answer: text('answer.js'),
+    },
   };
 }
 

@@ -16,3 +16,18 @@ export function onAny(
   for (const type of types)
     target.addEventListener(type, listener, { capture: true, passive: true });
 }
+
+/** Waits for the next event of any of these types. */
+export function nextOf(target: EventTarget, types: string[]): Promise<void> {
+  return new Promise((resolve) => {
+    function done(): void {
+      for (const type of types) target.removeEventListener(type, done);
+      resolve();
+    }
+    for (const type of types) target.addEventListener(type, done);
+  });
+}
+
+export function sleep(ms: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, ms));
+}

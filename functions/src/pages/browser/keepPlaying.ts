@@ -8,20 +8,26 @@ const SILENCE_MS = 8_000;
 /** A pause this soon after a failure is the browser's doing, not the listener's. */
 const FORCED_PAUSE_MS = 200;
 
+/** Changes what a player plays from, keeping the place. Without an address, it is the file again. */
+export type SwitchSource = (address?: string) => void;
+
 /** A player holds on to its signed address, which expires. This fetches a new one, keeping the place. */
-export function keepPlaying(player: HTMLMediaElement): void {
+export function keepPlaying(player: HTMLMediaElement): SwitchSource {
   const source = player.src;
   let signedAt = Date.now();
   let failedAt = 0;
   let everShown = player.readyState > 0;
-  let wantsToPlay = false;
+  let wantsToPlay = !player.paused;
   let place: number | null = null;
   let silence = 0;
 
-  function renew(): void {
+  /** A stream sees to its own addresses and silences. */
+  const playsFile = (): boolean => player.src.startsWith(source);
+
+  function renew(address = afresh(source)): void {
     place ??= player.currentTime;
     signedAt = Date.now();
-    player.src = afresh(source);
+    player.src = address;
     // A failure arrives as the player's "error" event too.
     if (wantsToPlay) player.play().catch(() => undefined);
   }
@@ -29,7 +35,7 @@ export function keepPlaying(player: HTMLMediaElement): void {
   function recover(): void {
     const again = Date.now() - failedAt < JUST_FAILED_MS;
     failedAt = Date.now();
-    if (again || !everShown) void explainTrouble(source, everShown, renew);
+    if (playsFile() && (again || !everShown)) void explainTrouble(source, everShown, renew);
     else renew();
   }
 
@@ -38,14 +44,16 @@ export function keepPlaying(player: HTMLMediaElement): void {
     clearTimeout(silence);
     silence = window.setTimeout(() => {
       const starved = !player.paused && player.readyState < player.HAVE_FUTURE_DATA;
-      if (player.readyState > 0 && (starved || player.seeking)) renew();
+      if (playsFile() && player.readyState > 0 && (starved || player.seeking)) renew();
     }, SILENCE_MS);
   }
 
   onAny(player, ['play', 'pause'], ({ type }) => {
     if (type === 'play' || Date.now() - failedAt > FORCED_PAUSE_MS) wantsToPlay = type === 'play';
   });
-  onAny(player, ['play', 'seeking', 'waiting'], () => Date.now() - signedAt > STALE_MS && renew());
+  onAny(player, ['play', 'seeking', 'waiting'], () => {
+    if (playsFile() && Date.now() - signedAt > STALE_MS) renew();
+  });
   onAny(player, ['seeking', 'waiting', 'progress'], watchForSilence);
   player.addEventListener('loadedmetadata', () => {
     if (place) player.currentTime = place;
@@ -55,4 +63,5 @@ export function keepPlaying(player: HTMLMediaElement): void {
   });
   player.addEventListener('error', recover);
   if (player.error) recover();
+  return renew;
 }

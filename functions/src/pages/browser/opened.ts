@@ -3,8 +3,7 @@ import { onAny } from './dom';
 // Not "scroll" or "focus": a scanner's script can cause those, and they still count as trusted.
 const MADE_BY_HAND = ['pointerdown', 'touchstart', 'click', 'keydown', 'wheel'];
 
-/** Tells the server once that a person did something on the page. */
-export function reportOpening(url: string): void {
+function tellOnce(url: string): void {
   let told = false;
 
   async function tell(): Promise<void> {
@@ -20,4 +19,13 @@ export function reportOpening(url: string): void {
     const touched = !('userActivation' in navigator) || navigator.userActivation.hasBeenActive;
     if (event.isTrusted && touched) void tell();
   });
+}
+
+/** Tells the server once that a person did something on the page. */
+export function reportOpening(): void {
+  // Keep's ping reports an opening where scripts are off. Here we can tell a hand from a script.
+  const keepLinks = document.querySelectorAll('a[ping]');
+  const openedUrl = keepLinks[0]?.getAttribute('ping');
+  keepLinks.forEach((link) => link.removeAttribute('ping'));
+  if (openedUrl) tellOnce(openedUrl);
 }

@@ -1,6 +1,6 @@
 import { part } from './dom';
 
-const RETRY_MS = 4_000;
+export const RETRY_MS = 4_000;
 
 let triedWhileReachable = false;
 
@@ -8,6 +8,10 @@ export function showUnsupported(): void {
   part('.media').hidden = true;
   part('.interrupted').hidden = true;
   part('.unsupported').hidden = false;
+}
+
+export function showInterrupted(): void {
+  part('.interrupted').hidden = false;
 }
 
 export function clearTrouble(): void {
@@ -34,7 +38,7 @@ export async function explainTrouble(
     triedWhileReachable = true;
     return retry();
   }
-  part('.interrupted').hidden = false;
+  showInterrupted();
   setTimeout(retry, RETRY_MS);
 }
 

@@ -2,6 +2,7 @@ import { formatBytes } from '@domain/format';
 import { isWhole, type Memory } from '@domain/records/memory';
 import type { ReactElement } from 'react';
 import { fileNameOf } from '../../media/fileNames';
+import { isLongVideo } from '../../media/stream/longVideos';
 import { LinkButton } from '../components/Button';
 import { Page, type FooterLink } from '../components/Page';
 import { Prose } from '../components/Words';
@@ -31,7 +32,7 @@ export function MemoryPage({ showing, now, preview, links }: MemoryPageProps): R
     <Page
       title="A memory for you"
       className={layoutOf(memory)}
-      script="memory"
+      script={isLongVideo(memory) ? 'longVideo' : 'memory'}
       links={links}
       personal
     >

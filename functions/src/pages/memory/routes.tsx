@@ -9,6 +9,7 @@ import { renderOfflinePage, sendPage } from '../sendPage';
 import { stopLink } from '../stop/routes';
 import { KeptLetter, MemoryPage } from './MemoryPage';
 import { openDelivery, openPreview, type Delivered, type Showing } from './showing';
+import { streamRoute } from './streamRoute';
 
 function fileRoutes(deps: Deps): LinkHandlers<Showing> {
   const keepFile = redirectTo<Showing>(({ memory }) => downloadUrl(deps, memory));
@@ -19,6 +20,7 @@ function fileRoutes(deps: Deps): LinkHandlers<Showing> {
   };
   return {
     '/media': redirectTo(({ memory }) => inlineUrl(deps, memory)),
+    '/stream': streamRoute(deps),
     '/screen': redirectTo(({ memory }) => screenUrl(deps, memory)),
     '/cover': redirectTo(({ memory }) => pictureUrl(deps, memory.coverKey)),
     '/sender': redirectTo(({ sender }) => pictureUrl(deps, sender.photoKey)),
@@ -29,9 +31,10 @@ function fileRoutes(deps: Deps): LinkHandlers<Showing> {
 }
 
 export function memoryRoutes(deps: Deps): Router {
+  const files = fileRoutes(deps);
   const recipient = linkRouter<Delivered>('memory', (token) => openDelivery(deps, token), {
     get: {
-      ...fileRoutes(deps),
+      ...files,
       '': (showing, { response }) => {
         const { token, personId } = showing.delivery;
         const links = [stopLink(deps, token)];
@@ -50,7 +53,7 @@ export function memoryRoutes(deps: Deps): Router {
   });
   const preview = linkRouter<Showing>('preview', (token) => openPreview(deps, token), {
     get: {
-      ...fileRoutes(deps),
+      ...files,
       '': (showing, { response }) =>
         sendPage(deps, response, <MemoryPage showing={showing} now={deps.clock()} preview />),
     },

@@ -33,12 +33,13 @@ function headerOf(head: Buffer, start: number, limit: number): FileBox {
   };
 }
 
-export async function fileBoxes(source: Source): Promise<FileBox[]> {
+/** All of the file's boxes, or those up to the first of the type `last`. */
+export async function fileBoxes(source: Source, last?: string): Promise<FileBox[]> {
   const boxes: FileBox[] = [];
   for (let at = 0; at + 8 <= source.size;) {
     const box = headerOf(await source.read(at, 16), at, source.size);
     if (boxes.push(box) > MAX_BOXES) throw unusable('damaged');
-    at = box.end;
+    at = box.type === last ? source.size : box.end;
   }
   return boxes;
 }
@@ -91,6 +92,21 @@ export function boxHeader(type: string, bodyBytes: number): Buffer {
 export function makeBox(type: string, parts: Buffer[]): Buffer {
   const bodyBytes = parts.reduce((sum, part) => sum + part.length, 0);
   return Buffer.concat([boxHeader(type, bodyBytes), ...parts]);
+}
+
+export function table(type: string, columns: number, values: number[], version = 0): Buffer {
+  return makeBox(type, [words([version << 24, values.length / columns]), words(values)]);
+}
+
+/** A copy of a box, with another in place of the one at the end of the path. */
+export function replacing(box: Box, [type, ...path]: string[], replacement: Buffer): Buffer {
+  if (!type) return replacement;
+  const parts = children(box);
+  const index = parts.findIndex((part) => part.type === type);
+  return makeBox(
+    box.type,
+    parts.map((part, at) => (at === index ? replacing(part, path, replacement) : part.bytes)),
+  );
 }
 
 /** Version 1 of a box holds its times in 64 bits, version 0 in 32. */

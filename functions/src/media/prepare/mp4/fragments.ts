@@ -25,7 +25,7 @@ interface Defaults {
 
 /** Some 23 hours of sound, or 14 of video with sound. */
 const MAX_SAMPLES = 4_000_000;
-const NOT_A_KEY_FRAME = 0x10000;
+export const NOT_A_KEY_FRAME = 0x10000;
 
 /** Reads, in order, the fields that a box has only if its flags say so. */
 function optionalFields({ body }: Box): (flag: number, bytes?: 4 | 8) => number | undefined {

@@ -1,23 +1,20 @@
 import {
   child,
-  children,
   isWide,
   makeBox,
   readTime,
+  replacing,
   required,
+  table,
   words,
   writeTime,
   type Box,
 } from './boxes';
 import type { Samples } from './fragments';
-import { setSeconds, timescaleOf, type Track } from './tracks';
+import { scaleOf, setSeconds, timescaleOf, type Track } from './tracks';
 
 export interface FragmentedTrack extends Track {
   samples: Samples;
-}
-
-function table(type: string, columns: number, values: number[], version = 0): Buffer {
-  return makeBox(type, [words([version << 24, values.length / columns]), words(values)]);
 }
 
 /** Pairs of how many times, and what. */
@@ -49,16 +46,6 @@ function sampleTable({ table: old, handler, samples }: FragmentedTrack): Buffer 
   ]);
 }
 
-function replacing(box: Box, [type, ...path]: string[], replacement: Buffer): Buffer {
-  if (!type) return replacement;
-  const parts = children(box);
-  const index = parts.findIndex((part) => part.type === type);
-  return makeBox(
-    box.type,
-    parts.map((part, at) => (at === index ? replacing(part, path, replacement) : part.bytes)),
-  );
-}
-
 function setTrackLength({ box }: Track, seconds: number, movieScale: number): void {
   setSeconds(required(box, 'mdia', 'mdhd'), seconds);
   const header = required(box, 'tkhd');
@@ -69,10 +56,6 @@ function setTrackLength({ box }: Track, seconds: number, movieScale: number): vo
   if (!edits?.body.readUInt32BE(4)) return;
   const last = 8 + (edits.body.readUInt32BE(4) - 1) * (isWide(edits) ? 20 : 12);
   if (readTime(edits, last) === 0) writeTime(edits, last, seconds * movieScale);
-}
-
-function scaleOf(track: Track): number {
-  return timescaleOf(required(track.box, 'mdia', 'mdhd'));
 }
 
 export function endSeconds(tracks: readonly FragmentedTrack[]): number {

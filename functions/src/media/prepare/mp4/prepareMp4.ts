@@ -17,7 +17,7 @@ import {
   type Track,
 } from './tracks';
 
-const MAX_INDEX_BYTES = 64 * MB;
+export const MAX_INDEX_BYTES = 64 * MB;
 
 /** The file around its movie box: the brand, what lay before the movie, and what lay after. */
 interface Layout {

@@ -43,6 +43,11 @@ export function setSeconds(header: Box, seconds: number): void {
   writeTime(header, isWide(header) ? 24 : 16, seconds * timescaleOf(header));
 }
 
+/** How many of the track's own units make a second. */
+export function scaleOf(track: Track): number {
+  return timescaleOf(required(track.box, 'mdia', 'mdhd'));
+}
+
 /** As it is shown: a phone held upright stores its picture sideways, with a turn in the matrix. */
 export function pictureSize(track: Track): { width: number; height: number } {
   const header = required(track.box, 'tkhd');
@@ -52,15 +57,23 @@ export function pictureSize(track: Track): { width: number; height: number } {
   return turned ? { width: height, height: width } : { width, height };
 }
 
-/** Visits where each chunk starts. A number that `visit` returns becomes the chunk's new start. */
-export function eachChunk({ table }: Track, visit: (start: number) => number | void): void {
-  const box = child(table, 'co64') ?? child(table, 'stco');
-  if (!box) return;
+export function chunkTable({ table }: Track): Box | undefined {
+  return child(table, 'co64') ?? child(table, 'stco');
+}
+
+/** Where that table holds the start of a chunk, counted from 1. */
+export function chunkEntry({ type }: Box, chunk: number): number {
   // No file reaches 4 GB, so the low half of a 64-bit offset is all of it.
-  const step = box.type === 'co64' ? 8 : 4;
-  for (let index = 1; index <= box.body.readUInt32BE(4); index++) {
-    const moved = visit(box.body.readUInt32BE(4 + index * step));
-    if (typeof moved === 'number') box.body.writeUInt32BE(moved, 4 + index * step);
+  return 4 + chunk * (type === 'co64' ? 8 : 4);
+}
+
+/** Visits where each chunk starts. A number that `visit` returns becomes the chunk's new start. */
+export function eachChunk(track: Track, visit: (start: number) => number | void): void {
+  const box = chunkTable(track);
+  if (!box) return;
+  for (let chunk = 1; chunk <= box.body.readUInt32BE(4); chunk++) {
+    const moved = visit(box.body.readUInt32BE(chunkEntry(box, chunk)));
+    if (typeof moved === 'number') box.body.writeUInt32BE(moved, chunkEntry(box, chunk));
   }
 }
 
