@@ -9,14 +9,8 @@ import { MB } from '@domain/limits';
 export interface Folder {
   /** The file of an object, or the folder of a prefix. */
   object(key: string): string;
-  /** The folder of an upload's parts, or of all uploads under a prefix. */
-  upload(key: string, uploadId?: string): string;
   /** Writes aside and then moves into place, so that `file` appears whole or not at all. */
-  place(
-    file: string,
-    body: AsyncIterable<Uint8Array>,
-    options?: { create: boolean },
-  ): Promise<void>;
+  place(file: string, body: AsyncIterable<Uint8Array>): Promise<void>;
 }
 
 export function folderAt(root: string): Folder {
@@ -28,13 +22,12 @@ export function folderAt(root: string): Folder {
 
   return {
     object: (key) => inside('objects', key),
-    upload: (key, uploadId) => inside('uploads', uploadId ? `${key}/${uploadId}` : key),
-    async place(file, body, { create } = { create: true }) {
+    async place(file, body) {
       const aside = inside('incoming', randomUUID());
       await mkdir(path.dirname(aside), { recursive: true });
       try {
         await pipeline(body, createWriteStream(aside, { highWaterMark: 2 * MB }));
-        if (create) await mkdir(path.dirname(file), { recursive: true });
+        await mkdir(path.dirname(file), { recursive: true });
         await rename(aside, file);
       } catch (error) {
         await rm(aside, { force: true });
@@ -42,8 +35,4 @@ export function folderAt(root: string): Folder {
       }
     },
   };
-}
-
-export function isMissing(error: unknown): boolean {
-  return (error as NodeJS.ErrnoException).code === 'ENOENT';
 }

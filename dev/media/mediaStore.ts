@@ -32,7 +32,7 @@ export function createMediaStore(call: Call, put: Put = xhrPut): MediaStore {
     ...signedPartStore<OwnerTarget>(
       {
         start: (file) => call('startUpload', file),
-        sign: (id, from) => call('signParts', { id, from }),
+        sign: (run) => call('signParts', run),
         complete: (id) => call('completeUpload', { id }),
       },
       put,

@@ -1,8 +1,7 @@
 import { statSync } from 'node:fs';
-import path from 'node:path';
 import express, { type Express, type Request, type Response } from 'express';
 import type { UrlGrant } from '../../functions/src/media/objectStore';
-import { folderAt, isMissing } from './folder';
+import { folderAt } from './folder';
 import { openGrant } from './grants';
 
 export interface MediaServerOptions {
@@ -47,14 +46,11 @@ export function createMediaServer(options: MediaServerOptions): Express {
   }
 
   async function receive(grant: Grant<'PUT'>, request: Request): Promise<number> {
-    if (Number(request.get('Content-Length')) !== grant.part.sizeBytes) return 403;
-    const part = path.join(folder.upload(grant.key, grant.uploadId), String(grant.part.number));
-    try {
-      await folder.place(part, request, { create: false });
-      return 200;
-    } catch (error) {
-      return isMissing(error) ? 404 : 500;
-    }
+    if (Number(request.get('Content-Length')) !== grant.sizeBytes) return 403;
+    return folder.place(folder.object(grant.key), request).then(
+      () => 200,
+      () => 500,
+    );
   }
 
   return express()

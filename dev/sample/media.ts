@@ -2,10 +2,10 @@ import type { Memory } from '@domain/records/memory';
 import type { MediaFields } from '@domain/records/upload';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { Readable } from 'node:stream';
 
-import { newFolder, receivedKey } from '../../functions/src/media/keys';
+import { newFolder } from '../../functions/src/media/keys';
 import { prepare } from '../../functions/src/media/prepare';
+import { bufferSource } from '../../functions/src/media/prepare/source';
 import { ROOT } from '../stack/stack';
 import { drawLandscape } from './landscape';
 import waveforms from './recordings/waveforms.json';
@@ -27,9 +27,8 @@ export async function storeMedia(
     target: 'memory' | 'cover' = 'memory',
   ): Promise<MediaFields> {
     const file = { folder: newFolder(ownerId), sizeBytes: bytes.length, target };
-    await store.write(receivedKey(file.folder), Readable.from(bytes));
-    const { media: fields, storedBytes: chargedBytes } = await prepare(store, file);
-    await store.remove(receivedKey(file.folder));
+    const source = bufferSource(bytes);
+    const { media: fields, storedBytes: chargedBytes } = await prepare(store, source, file);
     add('uploads', {
       ...file,
       memoryId,

@@ -6,7 +6,7 @@ import type { CallShape } from './define';
 export const KEYS_PER_CALL = 100;
 
 const key = z.string().min(1).max(1_024);
-const partUrls = z.array(z.object({ number: z.int(), url: z.string() }));
+const partUrls = z.array(z.object({ number: z.int(), sizeBytes: z.int(), url: z.string() }));
 
 const target = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['memory', 'cover']), memoryId: id }),
@@ -16,7 +16,7 @@ const target = z.discriminatedUnion('kind', [
 /** What each step of an upload takes, from the app or from a responder's page. */
 export const uploadInputs = {
   start: z.object({ id, sizeBytes: z.int().nonnegative() }),
-  sign: z.object({ id, from: z.int().positive() }),
+  sign: z.object({ id, from: z.int().positive(), sizeBytes: z.int().positive().default(1) }),
   complete: z.object({ id }),
 };
 

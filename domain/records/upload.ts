@@ -10,7 +10,8 @@ const mediaFieldsSchema = memorySchema
 /** The server's account of one folder in the store, from its first byte until it is empty again. */
 export const uploadSchema = z.object({
   ...owned,
-  version: z.literal(1).default(1),
+  /** In 1, the parts went into a multipart upload, and only its finished file can be read. */
+  version: z.literal([1, 2]).default(1),
   target: z.enum(['memory', 'cover', 'profile', 'answer', 'copy']),
   memoryId: maybe(z.string()),
   inviteId: maybe(z.string()),
@@ -18,7 +19,6 @@ export const uploadSchema = z.object({
 
   /** Starts with the owner's uid and ends in a slash. */
   folder: z.string(),
-  storeUploadId: z.string().default(''),
   sizeBytes: z.number(),
   partBytes: z.number(),
   /** This folder's share of the account's `storedBytes`. */

@@ -19,7 +19,7 @@ export interface UploadState {
 
 export interface PartOptions {
   signal?: AbortSignal;
-  /** How much of this part has left the device. */
+  /** How much of these bytes has left the device. */
   onProgress?: (sentBytes: number) => void;
 }
 
@@ -27,6 +27,7 @@ export interface PartOptions {
 export interface PartStore<Target = OwnerTarget> {
   /** Begins the upload, or says how far the one with this id has come. */
   startUpload(file: UploadFile<Target>): Promise<UploadState>;
+  /** `bytes` are a run of parts that begins with part `n`, as `runAt` lays it out. */
   uploadPart(
     id: string,
     n: number,

@@ -1,14 +1,9 @@
-import { limits, MINUTE } from '../limits';
+import { createAddressBook, type AddressBook, type PartUrl } from './addressBook';
 import type { PartOptions, PartStore, UploadFile, UploadState } from './mediaStore';
 import { sleep } from './waiting';
 
-export interface PartUrl {
-  number: number;
-  url: string;
-}
-
 export interface StartedUpload extends UploadState {
-  /** For the first of the missing parts, which saves a small file a round trip. */
+  /** For the first of the missing runs, which saves a small file a round trip. */
   urls: PartUrl[];
 }
 
@@ -19,8 +14,8 @@ export type Completion = (typeof completions)[number];
 /** The server's three steps, however they are reached. */
 export interface UploadServer<Target> {
   start(file: UploadFile<Target>): Promise<StartedUpload>;
-  /** Addresses for the part `from` and some after it. None where the upload has to start again. */
-  sign(id: string, from: number): Promise<PartUrl[]>;
+  /** Addresses for a run, and for more of its length after it. None where the upload has to start again. */
+  sign(run: { id: string; from: number; sizeBytes: number }): Promise<PartUrl[]>;
   complete(id: string): Promise<Completion>;
 }
 
@@ -31,43 +26,39 @@ export type Put = (
   options?: PartOptions,
 ) => Promise<number>;
 
-const RENEW_AFTER_MS = limits.signedUrlLifeMs - 10 * MINUTE;
 const LONGEST_PAUSE_MS = 30_000;
 
 /** Uploads in which the server only authorises, and the bytes go straight to signed addresses. */
 export function signedPartStore<Target>(server: UploadServer<Target>, put: Put): PartStore<Target> {
-  const signed = new Map<string, { urls: PartUrl[]; at: number }>();
+  const books = new Map<string, AddressBook>();
 
-  async function urlOf(id: string, n: number): Promise<string> {
-    const among = (urls: PartUrl[]): string | undefined =>
-      urls.find((part) => part.number === n)?.url;
-    const held = signed.get(id);
-    const known = held && Date.now() - held.at < RENEW_AFTER_MS && among(held.urls);
-    if (known) return known;
-    const urls = await server.sign(id, n);
-    signed.set(id, { urls, at: Date.now() });
-    const url = among(urls);
-    if (!url) throw new Error('The upload has to start again.');
-    return url;
+  function open(id: string, urls: PartUrl[] = []): AddressBook {
+    const book = createAddressBook(urls, ({ number, sizeBytes }) =>
+      server.sign({ id, from: number, sizeBytes }),
+    );
+    books.set(id, book);
+    return book;
   }
 
   return {
     async startUpload(file) {
       const { urls, ...state } = await server.start(file);
-      if (urls.length) signed.set(file.id, { urls, at: Date.now() });
+      if (urls.length) open(file.id, urls);
       return state;
     },
 
     async uploadPart(id, n, bytes, options) {
-      const status = await put(await urlOf(id, n), bytes, options);
+      const book = books.get(id) ?? open(id);
+      const url = await book.urlOf({ number: n, sizeBytes: bytes.length }, options?.signal);
+      const status = await put(url, bytes, options);
       if (status >= 200 && status < 300) return;
       // Stores differ in how they answer an expired address, so any refusal gets the retry a new one.
-      signed.delete(id);
+      books.delete(id);
       throw new Error(`The store answered ${status}.`);
     },
 
     async complete(id) {
-      signed.delete(id);
+      books.delete(id);
       for (let pause = 250; ; pause = Math.min(pause * 2, LONGEST_PAUSE_MS)) {
         const completion = await server.complete(id);
         if (completion === 'done') return;

@@ -8,6 +8,7 @@ import { uploadFile } from './uploadFile';
 import { sleep } from './waiting';
 
 const PART = 10;
+const LARGE = 300 * PART;
 const target = { kind: 'profile' } as const;
 const bytesOf = (length: number) => Uint8Array.from({ length }, (_, index) => index % 251);
 const never = () => new Promise<void>(() => undefined);
@@ -29,7 +30,8 @@ function storeOver(carry: (n: number, options: PartOptions) => Promise<unknown>)
     uploadPart: vi.fn(
       async (_id: string, n: number, bytes: Uint8Array, options: PartOptions = {}) => {
         await carry(n, options);
-        if (!options.signal?.aborted) parts.set(n, bytes);
+        for (let at = 0; at < bytes.length && !options.signal?.aborted; at += PART)
+          parts.set(n + at / PART, bytes.subarray(at, at + PART));
       },
     ),
     complete: vi.fn(async () => undefined),
@@ -55,10 +57,14 @@ async function finished<T>(outcome: Promise<T>) {
 }
 
 test('any file arrives whole, whatever is already stored and whichever parts fail', async () => {
-  const fate = fc.record({ stored: fc.boolean(), failures: fc.nat(4), takesMs: fc.nat(2_000) });
-  const fates = fc.array(fate, { minLength: 12, maxLength: 12 });
+  const fate = fc.record({
+    stored: fc.nat(3).map((n) => n === 0),
+    failures: fc.nat(4),
+    takesMs: fc.nat(2_000),
+  });
+  const fates = fc.array(fate, { minLength: 40, maxLength: 40 });
   await fc.assert(
-    fc.asyncProperty(fc.integer({ min: 1, max: 12 * PART }), fates, async (size, plan) => {
+    fc.asyncProperty(fc.integer({ min: 1, max: 40 * PART }), fates, async (size, plan) => {
       const bytes = bytesOf(size);
       const left = plan.map(({ failures }) => failures);
       const store = storeOver(async (n, { onProgress }) => {
@@ -78,7 +84,10 @@ test('any file arrives whole, whatever is already stored and whichever parts fai
 
       expect(store.joined()).toEqual([...bytes]);
       expect(store.complete).toHaveBeenCalledOnce();
-      expect(store.uploadPart.mock.calls.filter(([, n]) => plan[n - 1].stored)).toEqual([]);
+      const sent = store.uploadPart.mock.calls.flatMap(([, n, { length }]) =>
+        plan.slice(n - 1, n - 1 + Math.ceil(length / PART)),
+      );
+      expect(sent.filter(({ stored }) => stored)).toEqual([]);
       expect(progress).toEqual(progress.toSorted((a, b) => a - b));
       expect([progress[0], progress.at(-1)]).toEqual([storedAtFirst, size]);
     }),
@@ -94,10 +103,10 @@ test('a completed upload reads and sends nothing', async () => {
   expect(readPart).not.toHaveBeenCalled();
 });
 
-test('many uploads read one part at a time, send several at once, and hold at most six', async () => {
+test('many uploads read one run at a time, send several at once, and hold at most twelve', async () => {
   const now = { reading: 0, held: 0 };
   const most = { ...now };
-  const outcomes = [200, 200, 200, 20, 20, 20, 20].map((size) => {
+  const outcomes = [LARGE, LARGE, LARGE, 200, 200, 200, 200].map((size) => {
     const store = storeOver(() => sleep(1_000).then(() => now.held--));
     async function readPart(_offset: number, length: number) {
       most.reading = Math.max(most.reading, ++now.reading);
@@ -109,14 +118,14 @@ test('many uploads read one part at a time, send several at once, and hold at mo
     return start(store, bytesOf(size), { readPart });
   });
   expect(new Set(await finished(Promise.all(outcomes)))).toEqual(new Set(['sent']));
-  expect(most).toEqual({ reading: 1, held: 6 });
+  expect(most).toEqual({ reading: 1, held: 12 });
 });
 
 test('a photo does not wait for the videos before it', async () => {
   const videos = [1, 2].map(() =>
     start(
       storeOver(() => sleep(20_000)),
-      bytesOf(500),
+      bytesOf(LARGE),
     ),
   );
   await vi.advanceTimersByTimeAsync(1_000);
@@ -163,6 +172,24 @@ test('a refusal is final, and any other error is thrown after five tries', async
   }
 });
 
+test('a run that keeps failing goes in shorter ones, and is not given up while others arrive', async () => {
+  let failures = 6;
+  const store = storeOver(async (n) => {
+    await sleep(5_000);
+    if (n === 1 && failures-- > 0) throw new Error('Lost');
+  });
+  expect(await finished(start(store, bytesOf(LARGE)))).toBe('sent');
+  expect(store.joined()).toEqual([...bytesOf(LARGE)]);
+
+  const narrow = storeOver(() => sleep(500));
+  const { uploadPart } = narrow;
+  const onlySingleParts = (id, n, bytes, options) =>
+    bytes.length > PART ? Promise.reject(new Error('Lost')) : uploadPart(id, n, bytes, options);
+  const outcome = start({ ...narrow, uploadPart: onlySingleParts }, bytesOf(200));
+  expect(await finished(outcome)).toBe('sent');
+  expect(narrow.joined()).toEqual([...bytesOf(200)]);
+});
+
 test('a file that has become shorter is not completed', async () => {
   const store = storeOver(() => sleep(1));
   const outcome = start(store, bytesOf(25), { readPart: async () => bytesOf(3) });
@@ -173,7 +200,7 @@ test('a file that has become shorter is not completed', async () => {
 test('stopping ends it at once, and frees its place for the next upload', async () => {
   const stop = new AbortController();
   const stuck = storeOver(never);
-  const outcome = start(stuck, bytesOf(200), { signal: stop.signal });
+  const outcome = start(stuck, bytesOf(LARGE), { signal: stop.signal });
   await vi.advanceTimersByTimeAsync(1_000);
   stop.abort();
   expect(await outcome).toMatchObject({ name: 'AbortError' });
@@ -181,11 +208,12 @@ test('stopping ends it at once, and frees its place for the next upload', async 
     await finished(
       start(
         storeOver(() => sleep(1)),
-        bytesOf(200),
+        bytesOf(LARGE),
       ),
     ),
   ).toBe('sent');
   expect(stuck.uploadPart.mock.calls.map((call) => call[3]?.signal?.aborted)).toEqual([
+    true,
     true,
     true,
     true,
@@ -198,10 +226,10 @@ test.each([
 ])('an address %s is renewed', async (_name, readingMs, tried) => {
   const put = vi.fn(async (url: string) => (url === 'new' ? 200 : 403));
   const complete = vi.fn().mockResolvedValueOnce('preparing').mockResolvedValue('done');
-  const urls = [{ number: 1, url: 'old' }];
+  const urls = [{ number: 1, sizeBytes: PART, url: 'old' }];
   const server = {
     start: async () => ({ completed: false, partBytes: PART, storedParts: [], urls }),
-    sign: async () => [{ number: 1, url: 'new' }],
+    sign: async () => [{ number: 1, sizeBytes: PART, url: 'new' }],
     complete,
   };
   const readPart = () => sleep(readingMs).then(() => bytesOf(PART));
@@ -210,4 +238,18 @@ test.each([
   );
   expect(put.mock.calls.map(([url]) => url)).toEqual(tried);
   expect(complete).toHaveBeenCalledTimes(2);
+});
+
+test('a question for addresses that hangs holds up no later try', async () => {
+  const sign = vi
+    .fn(async () => [{ number: 1, sizeBytes: PART, url: 'new' }])
+    .mockImplementationOnce(() => new Promise(() => undefined));
+  const server = {
+    start: async () => ({ completed: false, partBytes: PART, storedParts: [], urls: [] }),
+    sign,
+    complete: async () => 'done' as const,
+  };
+  const store = signedPartStore(server, async () => 200);
+  expect(await finished(start(store, bytesOf(PART)))).toBe('sent');
+  expect(sign).toHaveBeenCalledTimes(2);
 });

@@ -1,6 +1,7 @@
-import type { PartStore, UploadFile, UploadState, UploadTarget } from './mediaStore';
+import { createGauge, MOST_AT_ONCE } from './gauge';
+import type { PartOptions, PartStore, UploadFile, UploadState, UploadTarget } from './mediaStore';
 import { createPacer } from './pacing';
-import { planParts, type Part } from './parts';
+import { LONGEST_RUN, missingRuns, partCount, runAt, type Run } from './parts';
 import { retry } from './retry';
 import { createLane, onAbort, unlessAborted } from './waiting';
 
@@ -13,12 +14,12 @@ export interface Upload<Target extends UploadTarget> {
   signal?: AbortSignal;
 }
 
-const PARTS_AT_ONCE = 3;
-const SMALL_FILE_PARTS = 3;
+/** In parts. */
+const SMALL_FILE = 8 * LONGEST_RUN;
 
-// All uploads share these, which bounds the parts in memory. Small files never queue behind large.
-const largeFiles = createLane(PARTS_AT_ONCE);
-const smallFiles = createLane(PARTS_AT_ONCE);
+// All uploads share these, which bounds the runs in memory. Small files never queue behind large.
+const largeFiles = createLane(MOST_AT_ONCE);
+const smallFiles = createLane(MOST_AT_ONCE);
 const reading = createLane(1);
 
 async function sendMissingParts<Target extends UploadTarget>(
@@ -26,22 +27,23 @@ async function sendMissingParts<Target extends UploadTarget>(
   { partBytes, storedParts }: UploadState,
   signal: AbortSignal,
 ): Promise<void> {
-  const parts = planParts(file.sizeBytes, partBytes);
-  const stored = new Set(storedParts);
-  const missing = parts.filter((part) => !stored.has(part.number));
-  const inMemory = parts.length <= SMALL_FILE_PARTS ? smallFiles : largeFiles;
-  const pace = createPacer(signal);
-  let sentBytes = missing.reduce((sum, part) => sum - part.sizeBytes, file.sizeBytes);
+  const layout = { sizeBytes: file.sizeBytes, partBytes };
+  const gauge = createGauge();
+  const pace = createPacer(gauge, signal);
+  const missing = missingRuns(layout, new Set(storedParts), gauge.runLength);
+  const inMemory = partCount(layout) <= SMALL_FILE ? smallFiles : largeFiles;
+  let sentBytes = storedParts.reduce((sum, number) => sum + runAt(layout, number, 1).sizeBytes, 0);
+  let arrivals = 0;
   onProgress?.(sentBytes);
 
-  async function read({ offset, sizeBytes }: Part): Promise<Uint8Array<ArrayBuffer>> {
+  async function read({ offset, sizeBytes }: Run): Promise<Uint8Array<ArrayBuffer>> {
     const bytes = await reading(signal, () => readPart(offset, sizeBytes));
     if (bytes.length !== sizeBytes) throw new Error('The file changed while it was being sent.');
     return bytes;
   }
 
-  async function send(part: Part): Promise<void> {
-    const bytes = await retry(signal, () => read(part));
+  async function send(run: Run): Promise<void> {
+    const bytes = await retry(signal, () => read(run));
     let furthest = 0;
     function reached(position: number): void {
       if (position <= furthest || signal.aborted) return;
@@ -49,29 +51,42 @@ async function sendMissingParts<Target extends UploadTarget>(
       furthest = position;
       onProgress?.(sentBytes);
     }
-    await retry(signal, () =>
-      pace(part.sizeBytes, (attempt) =>
-        store.uploadPart(file.id, part.number, bytes, {
-          signal: attempt.signal,
-          onProgress: (position) => {
-            attempt.onProgress(position);
-            reached(Math.min(position, part.sizeBytes));
-          },
-        }),
-      ),
-    );
-    reached(part.sizeBytes);
-  }
 
-  async function work(): Promise<void> {
-    for (;;) {
-      const part = missing.shift();
-      if (!part) return;
-      await inMemory(signal, () => send(part));
+    async function put({ number, offset, sizeBytes }: Run, attempt: PartOptions): Promise<void> {
+      const start = offset - run.offset;
+      await store.uploadPart(file.id, number, bytes.subarray(start, start + sizeBytes), {
+        signal: attempt.signal,
+        onProgress: (position) => {
+          attempt.onProgress?.(position);
+          reached(start + Math.min(position, sizeBytes));
+        },
+      });
+      reached(start + sizeBytes);
+      arrivals += 1;
+    }
+
+    // If the link has worsened since the run was read, it goes in shorter ones.
+    for (let done = 0; done * partBytes < run.sizeBytes;) {
+      const attempt = (): Promise<number> =>
+        pace(() => {
+          const next = runAt(layout, run.number + done, Math.min(gauge.runLength(), run.count));
+          return { parts: next.count, send: (options) => put(next, options) };
+        });
+      done += await retry(signal, attempt, () => arrivals);
     }
   }
 
-  await Promise.all(Array.from({ length: PARTS_AT_ONCE }, work));
+  async function sendNext(): Promise<boolean> {
+    const run = missing.next().value;
+    if (run) await send(run);
+    return run !== undefined;
+  }
+
+  async function work(): Promise<void> {
+    while (await inMemory(signal, sendNext));
+  }
+
+  await Promise.all(Array.from({ length: MOST_AT_ONCE }, work));
 }
 
 /**

@@ -1,5 +1,5 @@
 import { DAY } from '@domain/limits';
-import { PART_BYTES } from '@domain/upload/parts';
+import { FIRST_RUN, PART_BYTES } from '@domain/upload/parts';
 
 import { expect, expectAccessible, linkIn, test, uniqueEmail } from '../support/browserTest';
 import { recordVoice, takePhoto, uploadFile, writeLetter } from '../support/capture';
@@ -170,10 +170,10 @@ test('an upload shows its progress, is cancelled, and resumes from the parts alr
   request,
 }) => {
   const ada = await admin.person(owner.id);
-  const buffer = noise(2 * PART_BYTES);
+  const buffer = noise(2 * FIRST_RUN * PART_BYTES);
   let parts = 0;
   let stalled = true;
-  // One of its two parts gets no answer until the test allows it.
+  // One of its two runs gets no answer until the test allows it.
   await page.route(`${stack.url('media')}/**`, (route) => {
     if (route.request().method() !== 'PUT') return route.fallback();
     if (++parts === 1 || !stalled) return route.continue();

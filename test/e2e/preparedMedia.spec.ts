@@ -1,5 +1,5 @@
-import { receivedKey } from '../../functions/src/media/keys';
 import { prepare } from '../../functions/src/media/prepare';
+import { bufferSource } from '../../functions/src/media/prepare/source';
 import { pictureUrl } from '../../functions/src/media/urls';
 import { expect, test } from '../support/browserTest';
 import { uploadFile } from '../support/capture';
@@ -19,13 +19,8 @@ test('a prepared recording shows its length, seeks and plays to its end in a bar
   owner,
 }) => {
   for (const [index, name] of FILES.entries()) {
-    const [folder, bytes] = [`${owner.id}/media/${index}/`, mediaFile(name)];
-    await admin.putFile(receivedKey(folder), bytes);
-    const { media } = await prepare(admin.store, {
-      folder,
-      sizeBytes: bytes.length,
-      target: 'memory',
-    });
+    const upload = { folder: `${owner.id}/media/${index}/`, target: 'memory' } as const;
+    const { media } = await prepare(admin.store, bufferSource(mediaFile(name)), upload);
     const url = await pictureUrl({ store: admin.store, clock: Date.now }, media.mediaKey);
 
     const played = await page.evaluate(async (src) => {

@@ -62,7 +62,7 @@ async function livedIn(h: Harness, apple: Apple) {
     h.invite(spark, ada),
     h.call(ownerId, 'startUpload', {
       id: draft.id,
-      sizeBytes: MB,
+      sizeBytes: 900,
       target: { kind: 'memory', memoryId: draft.id },
     }),
     h.putFile(mediaKey, Buffer.from('a voice')),
@@ -78,8 +78,8 @@ async function livedIn(h: Harness, apple: Apple) {
     h.deps.db.collection('people').add({ ownerId, deleted: true }),
   ]);
   await h.call(ownerId, 'keepAppleGrant', { code: apple.issueCode(owner.appleSub) });
-  const sendPart = () => fetch(upload.urls[0]!.url, { method: 'PUT', body: Buffer.alloc(MB, 1) });
-  await sendPart();
+  const sendPart = () => fetch(upload.urls[0]!.url, { method: 'PUT', body: Buffer.alloc(900, 1) });
+  expect((await sendPart()).ok).toBe(true);
   return { ...owner, ada, draft, delivery, invite, sendPart };
 }
 
@@ -242,7 +242,7 @@ test('an upload or a Spark answer under way cannot bring data back', async ({ h,
     });
   h.deps.store = {
     ...h.store,
-    async finishUpload(key) {
+    async write(key) {
       await deleteAccount(h, id).catch(() => undefined);
       await Promise.all([answer(), finishJobs(h)]);
       await h.putFile(key, Buffer.alloc(MB, 1));

@@ -4,10 +4,13 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { vi } from 'vitest';
 
+import { nodePut } from '../../dev/media/nodePut';
 import { LEASE_MS, PAUSES_MS } from '../../functions/src/media/completeUpload';
+import { LAST_LOOK_MS } from '../../functions/src/media/ledger';
 import { unpreparedFiles } from '../../functions/src/media/ownedFiles';
 import { describe, expect, test, type Harness } from '../support/harnessTest';
 import { draftFor, mediaFile, noise, storedSizes, storedTotal } from '../support/mediaFiles';
+import { sweepAfter } from '../support/sending';
 
 const never = () => new Promise<never>(() => undefined);
 
@@ -23,6 +26,13 @@ function duringPrepare(h: Harness, meanwhile: () => Promise<unknown>, { dies = f
       if (dies) await never();
     });
   });
+}
+
+/** The bytes and their charge go at once, and the last record once no address can bring more. */
+async function expectNothingLeft(h: Harness, storedBytes: () => Promise<number>) {
+  expect([storedSizes(h), await storedBytes()]).toEqual([[], 0]);
+  await sweepAfter(h, LAST_LOOK_MS);
+  expect([storedSizes(h), await h.all('uploads'), await storedBytes()]).toEqual([[], [], 0]);
 }
 
 test('a file that cannot be prepared is kept, is never sent, and its owner is told once', async ({
@@ -96,13 +106,16 @@ describe('the sweep', () => {
     expect(h.inbox.to(owner.email)).toHaveLength(1);
 
     outage.mockRestore();
+    await sweepAfter(h, HOUR);
+    const [kept] = (await unpreparedFiles(h.deps, owner.id)).values();
+    expect([await h.readFile(kept.key), storedSizes(h)]).toEqual([noise(100), [100]]);
     await send(noise(100));
     expect(await memory()).toMatchObject({ sizeBytes: 100, mediaProblem: null });
   });
 
   test('removes the uploaded original, where a crash left it', async ({ h }) => {
     const { send } = await draftFor(h);
-    vi.spyOn(h.store, 'remove').mockRejectedValueOnce(new Error('Unavailable'));
+    vi.spyOn(h.store, 'removeAll').mockRejectedValueOnce(new Error('Unavailable'));
     await send(noise(100));
     expect(storedSizes(h)).toEqual([100, 100]);
     h.clock.advance(HOUR);
@@ -122,26 +135,46 @@ describe('the sweep', () => {
     }
     h.clock.advance(7 * DAY);
     await Promise.all([h.sweep(), h.sweep()]);
-    expect([storedSizes(h), await h.all('uploads'), await storedBytes()]).toEqual([[], [], 0]);
+    await expectNothingLeft(h, storedBytes);
   });
 });
 
 describe('nothing is left of an upload', () => {
   test('whose memory is deleted between two parts', async ({ h }) => {
-    const { uid, id, store, sendOnePart, send, storedBytes } = await draftFor(h);
+    const { uid, id, sendOnePart, send, storedBytes } = await draftFor(h);
     await sendOnePart(noise(100));
     await h.call(uid, 'deleteMemory', { memoryId: id });
-    await expect(store.uploadPart('file', 1, noise(100))).rejects.toThrow();
     await expect(send(noise(100))).rejects.toMatchObject({ code: 'not-found' });
-    expect([storedSizes(h), await h.all('uploads'), await storedBytes()]).toEqual([[], [], 0]);
+    await expectNothingLeft(h, storedBytes);
   });
+
+  test.for(['deleted', 'completed'])(
+    'whose part arrives after it was %s',
+    async (ending, { h }) => {
+      const { uid, id, store, target, storedBytes } = await draftFor(h);
+      const { urls } = await h.call(uid, 'startUpload', { id: 'file', target, sizeBytes: 100 });
+      await nodePut(urls[0].url, noise(100));
+      if (ending === 'deleted') await h.call(uid, 'deleteMemory', { memoryId: id });
+      else await store.complete('file');
+      const kept = storedSizes(h);
+
+      h.clock.advance(HOUR - 1);
+      await h.sweep();
+      expect(await nodePut(urls[0].url, noise(100))).toBe(200);
+      await sweepAfter(h, LAST_LOOK_MS - HOUR + 1);
+
+      expect(kept).toEqual(ending === 'deleted' ? [] : [100]);
+      expect([storedSizes(h), await storedBytes()]).toEqual([kept, storedTotal(h)]);
+      expect(await h.all('uploads')).toHaveLength(kept.length);
+    },
+  );
 
   test('whose memory is deleted during its preparation', async ({ h }) => {
     const { uid, id, sendOnePart, storedBytes } = await draftFor(h);
     await sendOnePart(mediaFile('photo.jpg'));
     void duringPrepare(h, () => h.call(uid, 'deleteMemory', { memoryId: id }));
     expect(await h.call(uid, 'completeUpload', { id: 'file' })).toBe('incomplete');
-    expect([storedSizes(h), await h.all('uploads'), await storedBytes()]).toEqual([[], [], 0]);
+    await expectNothingLeft(h, storedBytes);
   });
 
   test('whose memory is deleted during a preparation that then dies', async ({ h }) => {
@@ -152,9 +185,8 @@ describe('nothing is left of an upload', () => {
     });
     void h.call(uid, 'completeUpload', { id: 'file' });
     await died;
-    h.clock.advance(HOUR);
-    await h.sweep();
-    expect([storedSizes(h), await h.all('uploads'), await storedBytes()]).toEqual([[], [], 0]);
+    await sweepAfter(h, LAST_LOOK_MS);
+    await expectNothingLeft(h, storedBytes);
   });
 
   test('whose account is deleted during its preparation', async ({ h }) => {
@@ -162,11 +194,9 @@ describe('nothing is left of an upload', () => {
     await sendOnePart(mediaFile('photo.jpg'));
     void duringPrepare(h, () => h.update('accounts', uid, { deletedAt: h.clock.now() }));
     expect(await h.call(uid, 'completeUpload', { id: 'file' })).toBe('incomplete');
-    expect([storedSizes(h), await h.all('uploads'), (await memory()).mediaKey]).toEqual([
-      [],
-      [],
-      null,
-    ]);
+    expect([storedSizes(h), (await memory()).mediaKey]).toEqual([[], null]);
+    await sweepAfter(h, LAST_LOOK_MS);
+    expect(await h.all('uploads')).toEqual([]);
   });
 });
 

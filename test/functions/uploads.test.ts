@@ -42,7 +42,9 @@ describe('starting an upload', () => {
     const { sendOnePart, store, memory } = await draftFor(h);
     await sendOnePart(noise(100));
     const stranger = (await h.owner()).id;
-    expect(await h.call(stranger, 'signParts', { id: 'file', from: 1 })).toEqual([]);
+    expect(await h.call(stranger, 'signParts', { id: 'file', from: 1, sizeBytes: 100 })).toEqual(
+      [],
+    );
     expect(await h.call(stranger, 'completeUpload', { id: 'file' })).toBe('incomplete');
     await h.call(stranger, 'removeMedia', { key: 'file' });
     await store.complete('file');

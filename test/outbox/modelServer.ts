@@ -1,6 +1,6 @@
 import { Refusal } from '@domain/refusal';
 import { planFor } from '@domain/timing';
-import { planParts } from '@domain/upload/parts';
+import { LONGEST_RUN, partCount, runAt } from '@domain/upload/parts';
 
 import type { Server } from './phone';
 
@@ -25,9 +25,16 @@ export function modelServer() {
     arrivals.push({ title, to: personIds.filter((person) => people.has(person)), memory, cover });
   }
 
+  const layoutOf = (id: string) => ({ ...uploads.get(id), partBytes: PART_BYTES });
   const numbersOf = (id: string) =>
-    planParts(uploads.get(id).sizeBytes, PART_BYTES).map(({ number }) => number);
-  const signParts = ({ id }) => numbersOf(id).map((number) => ({ number, url: `${id}/${number}` }));
+    Array.from({ length: partCount(layoutOf(id)) }, (_, index) => index + 1);
+  const signParts = ({ id }) =>
+    numbersOf(id).flatMap((number) =>
+      Array.from({ length: Math.log2(LONGEST_RUN) + 1 }, (_, power) => ({
+        ...runAt(layoutOf(id), number, 2 ** power),
+        url: `${id}/${number}`,
+      })),
+    );
 
   const handlers = {
     signParts,
@@ -63,7 +70,10 @@ export function modelServer() {
     uid: 'nora',
     async put(url, bytes) {
       const [id, number] = url.split('/');
-      uploads.get(id).parts.set(Number(number), bytes);
+      for (let at = 0; at < bytes.length; at += PART_BYTES)
+        uploads
+          .get(id)
+          .parts.set(Number(number) + at / PART_BYTES, bytes.slice(at, at + PART_BYTES));
       return 200;
     },
     remote: {

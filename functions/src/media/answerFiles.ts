@@ -4,7 +4,8 @@ import { MINUTE } from '@domain/limits';
 import type { SparkInvite } from '@domain/records/spark';
 import type { MediaFields, UploadRecord } from '@domain/records/upload';
 import { Refusal } from '@domain/refusal';
-import type { Completion, PartUrl, StartedUpload } from '@domain/upload/signedParts';
+import type { PartUrl } from '@domain/upload/addressBook';
+import type { Completion, StartedUpload } from '@domain/upload/signedParts';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Deps } from '../lib/deps';
 import { liveAccount } from '../lib/liveAccount';
@@ -46,9 +47,9 @@ export function startAnswerUpload(
 export function signAnswerParts(
   deps: Deps,
   invite: Invite,
-  { id, from }: { id: string; from: number },
+  { id, ...run }: { id: string; from: number; sizeBytes: number },
 ): Promise<PartUrl[]> {
-  return signParts(deps, idOf(invite, id), from);
+  return signParts(deps, idOf(invite, id), run);
 }
 
 export function completeAnswerUpload(

@@ -6,11 +6,10 @@ import type { Deps } from '../lib/deps';
 import { read } from '../lib/records';
 import { transact } from '../lib/transact';
 import { keepUnprepared } from './keepUnprepared';
-import { receivedKey } from './keys';
 import { amend, amendIfUnmoved, discard, requireStore, STALE_MS } from './ledger';
 import type { Outcome } from './prepare';
 import { putToUse } from './putToUse';
-import { missingParts } from './uploadParts';
+import { receivedFile } from './received';
 
 /** A preparation renews its lease while it lives, so one that died is noticed soon. */
 export const LEASE_MS = 2 * MINUTE;
@@ -43,24 +42,21 @@ async function whileLeased<T>(deps: Deps, upload: UploadRecord, work: Promise<T>
 }
 
 /** Null where the store does not hold every byte that was announced. */
-async function joinAndPrepare(deps: Deps, upload: UploadRecord): Promise<Outcome | null> {
+async function prepareIfWhole(deps: Deps, upload: UploadRecord): Promise<Outcome | null> {
   const store = requireStore(deps);
-  const key = receivedKey(upload.folder);
-  if ((await store.size(key)) !== upload.sizeBytes) {
-    if ((await missingParts(deps, upload))?.length !== 0) return null;
-    await store.finishUpload(key, upload.storeUploadId);
-    if ((await store.size(key)) !== upload.sizeBytes) return null;
-  }
+  const [file, memory] = await Promise.all([
+    receivedFile(store, upload),
+    upload.memoryId ? read(deps, 'memories', upload.memoryId) : null,
+  ]);
+  if (!file) return null;
   if (upload.attempts > PAUSES_MS.length) throw new Refusal('failed-precondition', GAVE_UP);
-  const memory = upload.memoryId ? await read(deps, 'memories', upload.memoryId) : null;
   // Loaded on demand, so that the Functions that never prepare a file start without the decoders.
   const { prepare } = await import('./prepare');
-  return prepare(store, upload, memory?.kind);
+  return prepare(store, file, upload, memory?.kind);
 }
 
 /** Removes the upload, unless another attempt has brought it through in the meantime. */
 async function giveUp(deps: Deps, upload: UploadRecord): Promise<Completion> {
-  await amendIfUnmoved(deps, upload, { status: 'removing' });
   await discard(deps, upload);
   return (await read(deps, 'uploads', upload.id))?.status === 'done' ? 'done' : 'incomplete';
 }
@@ -94,7 +90,7 @@ export async function completeUpload(
   if (typeof upload === 'string') return upload;
 
   try {
-    const outcome = await whileLeased(deps, upload, joinAndPrepare(deps, upload));
+    const outcome = await whileLeased(deps, upload, prepareIfWhole(deps, upload));
     if (outcome)
       return (await putToUse(deps, upload, outcome)) ? 'done' : await giveUp(deps, upload);
   } catch (error) {

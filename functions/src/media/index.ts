@@ -17,7 +17,7 @@ export const mediaArea = {
         inviteId: null,
         sizeBytes,
       }),
-    signParts: (deps, uid, { id, from }) => signParts(deps, uploadIdOf(uid, id), from),
+    signParts: (deps, uid, { id, ...run }) => signParts(deps, uploadIdOf(uid, id), run),
     completeUpload: (deps, uid, { id }) => completeUpload(deps, uploadIdOf(uid, id)),
     mediaUrls,
     removeMedia,

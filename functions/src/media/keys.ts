@@ -1,10 +1,20 @@
 import { randomUUID } from 'node:crypto';
+import type { Run } from '@domain/upload/parts';
 
 export function newFolder(ownerId: string): string {
   return `${ownerId}/media/${randomUUID()}/`;
 }
 
-/** The file as it was uploaded. It may still say where it was taken, so no recipient gets it. */
+/** The file as it arrives. It may still say where it was taken, so no recipient gets it. */
+export function partsFolder(folder: string): string {
+  return `${folder}parts/`;
+}
+
+export function runKey(folder: string, { number, sizeBytes }: Run): string {
+  return `${partsFolder(folder)}${number}-${sizeBytes}`;
+}
+
+/** The parts joined, of a file that could not be prepared. No recipient gets this either. */
 export function receivedKey(folder: string): string {
   return `${folder}received`;
 }

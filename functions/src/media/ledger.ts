@@ -1,5 +1,6 @@
 // Every folder in the store has an `uploads` record from before its first byte until after its last,
 // so a crash at any point leaves something that the sweep can find and finish.
+import { randomUUID } from 'node:crypto';
 import { formatBytes } from '@domain/format';
 import { DAY, limits, MINUTE } from '@domain/limits';
 import type { Account } from '@domain/records/account';
@@ -10,7 +11,6 @@ import type { Deps } from '../lib/deps';
 import { liveAccount } from '../lib/liveAccount';
 import { find, read, refOf, stored, type Fields } from '../lib/records';
 import { transact } from '../lib/transact';
-import { receivedKey } from './keys';
 import type { ObjectStore } from './objectStore';
 
 /** How long an upload may rest, or an answer's file wait for its answer, before it is removed. */
@@ -18,6 +18,9 @@ export const STALE_MS = 7 * DAY;
 
 /** Longer than any Function runs. */
 export const LONGEST_RUN_MS = 15 * MINUTE;
+
+/** By then, every address that was signed has expired, and the last request to one has ended. */
+export const LAST_LOOK_MS = limits.signedUrlLifeMs + LONGEST_RUN_MS;
 
 export type Purge = () => Promise<void>;
 
@@ -82,20 +85,42 @@ export function amendIfUnmoved(
   });
 }
 
+/**
+ * Bytes may still arrive in a folder after its upload has ended: an address cannot be called back,
+ * and a preparation may write and then die. This leaves a record for the sweep to empty it by, which
+ * tells nothing of what the upload was for.
+ */
+export function lookAgainLater(
+  deps: Deps,
+  tx: Transaction,
+  upload: UploadRecord,
+  folder: string,
+): void {
+  const record: Fields<'uploads'> = {
+    version: 2,
+    ownerId: upload.ownerId,
+    target: upload.target,
+    status: 'removing',
+    folder,
+    sizeBytes: 0,
+    partBytes: upload.partBytes,
+    chargedBytes: 0,
+    dueAt: deps.clock() + LAST_LOOK_MS,
+  };
+  tx.create(refOf(deps, 'uploads', randomUUID()), stored('uploads', record));
+}
+
 /** Empties a folder that nothing uses, and gives its bytes back to the account. */
-async function purge(deps: Deps, upload: UploadRecord, keepRecord = false): Promise<void> {
+async function purge(deps: Deps, upload: UploadRecord): Promise<void> {
   const { store } = deps;
   if (!store) return;
-  if (upload.storeUploadId)
-    await store.abortUpload(receivedKey(upload.folder), upload.storeUploadId);
   await store.removeAll(upload.folder);
   await transact(deps, async (tx) => {
     const current = await reread(deps, tx, upload);
     if (!current) return;
     const account = await liveAccount(deps, upload.ownerId, tx);
     if (account) charge(deps, tx, account, -current.chargedBytes);
-    if (keepRecord) amend(deps, tx, upload, { chargedBytes: 0 });
-    else tx.delete(refOf(deps, 'uploads', upload.id));
+    tx.delete(refOf(deps, 'uploads', upload.id));
   });
 }
 
@@ -109,16 +134,14 @@ export function retire(
   uploads: readonly UploadRecord[],
   keys: readonly string[] = [],
 ): Purge {
-  const purges = uploads.map((upload) => {
-    // A preparation may still write there and then die, so its record stays for a second look.
-    const busy = upload.status === 'preparing';
-    const dueAt = deps.clock() + (busy ? LONGEST_RUN_MS : MINUTE);
-    amend(deps, tx, upload, { status: 'removing', media: null, dueAt });
-    return () => purge(deps, upload, busy);
-  });
+  for (const upload of uploads) {
+    amend(deps, tx, upload, { status: 'removing', media: null, dueAt: deps.clock() + MINUTE });
+    const settled = upload.status === 'done' || upload.status === 'removing';
+    if (!settled) lookAgainLater(deps, tx, upload, upload.folder);
+  }
   return async () => {
     for (const key of keys) await deps.store?.remove(key);
-    for (const run of purges) await run();
+    for (const upload of uploads) await purge(deps, upload);
   };
 }
 

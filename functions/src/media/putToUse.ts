@@ -6,11 +6,12 @@ import type { Deps } from '../lib/deps';
 import { liveAccount } from '../lib/liveAccount';
 import { read, refOf, stored } from '../lib/records';
 import { transact } from '../lib/transact';
-import { keysOf, receivedKey } from './keys';
+import { keysOf, partsFolder, receivedKey } from './keys';
 import {
   amend,
   amendIfUnmoved,
   charge,
+  lookAgainLater,
   requireStore,
   reread,
   retire,
@@ -60,6 +61,7 @@ async function commit(
   charge(deps, tx, account, storedBytes - current.chargedBytes);
   const dueAt = deps.clock() + (awaitsAnswer(upload) ? STALE_MS : MINUTE);
   amend(deps, tx, upload, { status: 'done', media, chargedBytes: storedBytes, dueAt });
+  lookAgainLater(deps, tx, upload, partsFolder(upload.folder));
   return retire(
     deps,
     tx,
@@ -71,6 +73,7 @@ async function commit(
 /** What follows a commit. The record stays due until this has run, so the sweep can repeat it. */
 export async function settle(deps: Deps, upload: UploadRecord): Promise<void> {
   await Promise.all([
+    requireStore(deps).removeAll(partsFolder(upload.folder)),
     requireStore(deps).remove(receivedKey(upload.folder)),
     upload.target === 'memory' && upload.memoryId && mediaArrived(deps, upload.memoryId),
   ]);

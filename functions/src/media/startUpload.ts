@@ -4,14 +4,14 @@ import { limits, MB } from '@domain/limits';
 import { uploadSchema, type UploadRecord } from '@domain/records/upload';
 import { Refusal } from '@domain/refusal';
 import type { UploadTarget } from '@domain/upload/mediaStore';
-import { PART_BYTES, planParts, type Part } from '@domain/upload/parts';
+import { FIRST_RUN, missingRuns, PART_BYTES } from '@domain/upload/parts';
 import type { StartedUpload } from '@domain/upload/signedParts';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Deps } from '../lib/deps';
 import { requireLiveAccount } from '../lib/liveAccount';
 import { read, readOwned, refOf, stored } from '../lib/records';
 import { transact } from '../lib/transact';
-import { newFolder, receivedKey } from './keys';
+import { newFolder } from './keys';
 import {
   charge,
   discard,
@@ -22,7 +22,8 @@ import {
   STALE_MS,
   type Purge,
 } from './ledger';
-import { missingParts, partUrls } from './uploadParts';
+import { isJoined, storedParts } from './received';
+import { partUrls } from './uploadParts';
 
 export type UploadRequest = Pick<
   UploadRecord,
@@ -85,42 +86,36 @@ async function record(deps: Deps, tx: Transaction, upload: UploadRecord): Promis
 }
 
 async function begin(deps: Deps, request: UploadRequest): Promise<UploadRecord | null> {
-  const store = requireStore(deps);
-  const folder = newFolder(request.ownerId);
   const upload = uploadSchema.parse({
     ...request,
+    version: 2,
     status: 'open',
-    folder,
-    storeUploadId: await store.beginUpload(receivedKey(folder)),
+    folder: newFolder(request.ownerId),
     partBytes: PART_BYTES,
     chargedBytes: request.sizeBytes,
     dueAt: deps.clock() + STALE_MS,
   });
-  let purgeReplaced: Purge | null = null;
-  try {
-    purgeReplaced = await transact(deps, (tx) => record(deps, tx, upload));
-  } finally {
-    if (!purgeReplaced) await store.removeAll(folder);
-  }
+  const purgeReplaced = await transact(deps, (tx) => record(deps, tx, upload));
   await purgeReplaced?.();
   return purgeReplaced && upload;
 }
 
-async function started(deps: Deps, upload: UploadRecord, missing: Part[]): Promise<StartedUpload> {
-  const wanted = new Set(missing.map((part) => part.number));
+async function started(deps: Deps, upload: UploadRecord, parts: number[]): Promise<StartedUpload> {
   return {
     completed: upload.status === 'done',
     partBytes: upload.partBytes,
-    storedParts: planParts(upload.sizeBytes, upload.partBytes)
-      .map((part) => part.number)
-      .filter((number) => !wanted.has(number)),
-    urls: await partUrls(deps, upload, missing),
+    storedParts: parts,
+    urls: await partUrls(
+      deps,
+      upload,
+      missingRuns(upload, new Set(parts), () => FIRST_RUN),
+    ),
   };
 }
 
 /** Authorises an upload, or says how far the one with this id has come. */
 export async function startUpload(deps: Deps, request: UploadRequest): Promise<StartedUpload> {
-  requireStore(deps);
+  const store = requireStore(deps);
   checkSize(request);
 
   const earlier = await read(deps, 'uploads', request.id);
@@ -131,12 +126,12 @@ export async function startUpload(deps: Deps, request: UploadRequest): Promise<S
     }
     if (earlier.status === 'done') return started(deps, earlier, []);
     const sameFile = earlier.status !== 'removing' && earlier.sizeBytes === request.sizeBytes;
-    const missing = sameFile && (await missingParts(deps, earlier));
-    if (missing) return started(deps, earlier, missing);
+    if (sameFile && (earlier.version === 2 || (await isJoined(store, earlier))))
+      return started(deps, earlier, await storedParts(store, earlier));
     await discard(deps, earlier);
   }
 
   const upload = await begin(deps, request);
   if (!upload) return startUpload(deps, request);
-  return started(deps, upload, planParts(upload.sizeBytes, upload.partBytes));
+  return started(deps, upload, []);
 }

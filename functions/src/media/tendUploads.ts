@@ -5,6 +5,7 @@ import type { Chore } from '../lib/area';
 import type { Deps } from '../lib/deps';
 import { due, readQuery } from '../lib/records';
 import { completeUpload } from './completeUpload';
+import { keepWhole } from './keepUnprepared';
 import { amendIfUnmoved, discard } from './ledger';
 import { awaitsAnswer, settle } from './putToUse';
 
@@ -14,6 +15,7 @@ const AFTER_FAILURE_MS = 5 * MINUTE;
 async function tend(deps: Deps, upload: UploadRecord, now: number): Promise<void> {
   try {
     if (upload.status === 'preparing') await completeUpload(deps, upload.id, now);
+    else if (upload.status === 'failed') await keepWhole(deps, upload);
     else if (upload.status === 'done' && !awaitsAnswer(upload)) await settle(deps, upload);
     else await discard(deps, upload, (current) => current.dueAt === upload.dueAt);
   } catch (error) {

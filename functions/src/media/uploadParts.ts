@@ -1,55 +1,51 @@
 import { DAY, limits } from '@domain/limits';
 import type { UploadRecord } from '@domain/records/upload';
-import { planParts, type Part } from '@domain/upload/parts';
-import type { PartUrl } from '@domain/upload/signedParts';
+import { URLS_AT_ONCE, type PartUrl } from '@domain/upload/addressBook';
+import { missingRuns, partCount, type Run } from '@domain/upload/parts';
 import type { Deps } from '../lib/deps';
 import { read } from '../lib/records';
-import { receivedKey } from './keys';
+import { runKey } from './keys';
 import { amendIfUnmoved, requireStore, STALE_MS } from './ledger';
 
-const URLS_AT_ONCE = 32;
-
-/** By the store's own count; a part of the wrong size is missing. Null if it has lost the upload. */
-export async function missingParts(deps: Deps, upload: UploadRecord): Promise<Part[] | null> {
-  const store = requireStore(deps);
-  const key = receivedKey(upload.folder);
-  const parts = await store.listParts(key, upload.storeUploadId);
-  if ((await store.size(key)) === upload.sizeBytes) return [];
-  if (!parts) return null;
-  const sizes = new Map(parts.map((part) => [part.number, part.sizeBytes]));
-  return planParts(upload.sizeBytes, upload.partBytes).filter(
-    (part) => sizes.get(part.number) !== part.sizeBytes,
-  );
-}
-
-/** Signs the first of `parts`, and keeps an upload that is being worked on from going stale. */
+/** Signs the first of `runs`, and keeps an upload that is being worked on from going stale. */
 export async function partUrls(
   deps: Deps,
   upload: UploadRecord,
-  parts: readonly Part[],
+  runs: Iterable<Run>,
 ): Promise<PartUrl[]> {
-  if (upload.status !== 'open') return [];
+  if (upload.status !== 'open' || upload.version === 1) return [];
   const now = deps.clock();
   if ((upload.dueAt ?? 0) < now + STALE_MS - DAY) {
     await amendIfUnmoved(deps, upload, { dueAt: now + STALE_MS });
   }
+  const first: Run[] = [];
+  for (const run of runs) if (first.push(run) === URLS_AT_ONCE) break;
   return Promise.all(
-    parts.slice(0, URLS_AT_ONCE).map(async ({ number, sizeBytes }) => ({
-      number,
+    first.map(async (run) => ({
+      number: run.number,
+      sizeBytes: run.sizeBytes,
       url: await requireStore(deps).signUrl({
         method: 'PUT',
-        key: receivedKey(upload.folder),
-        uploadId: upload.storeUploadId,
-        part: { number, sizeBytes },
+        key: runKey(upload.folder, run),
+        sizeBytes: run.sizeBytes,
         expiresAt: now + limits.signedUrlLifeMs,
       }),
     })),
   );
 }
 
-export async function signParts(deps: Deps, uploadId: string, from: number): Promise<PartUrl[]> {
+export async function signParts(
+  deps: Deps,
+  uploadId: string,
+  { from, sizeBytes }: { from: number; sizeBytes: number },
+): Promise<PartUrl[]> {
   requireStore(deps);
   const upload = await read(deps, 'uploads', uploadId);
   if (!upload) return [];
-  return partUrls(deps, upload, planParts(upload.sizeBytes, upload.partBytes).slice(from - 1));
+  const length = 2 ** Math.ceil(Math.log2(partCount({ ...upload, sizeBytes })));
+  return partUrls(
+    deps,
+    upload,
+    missingRuns(upload, new Set(), () => length, from),
+  );
 }

@@ -1,13 +1,13 @@
 import { Readable } from 'node:stream';
 import type { MemoryKind } from '@domain/records/memory';
 import type { MediaFields, UploadRecord } from '@domain/records/upload';
-import { coverKeyIn, mediaKeyIn, receivedKey, screenKeyOf } from '../keys';
+import { coverKeyIn, mediaKeyIn, screenKeyOf } from '../keys';
 import type { ObjectStore } from '../objectStore';
 import { inspect, type Inspected } from './inspect';
 import { smallPicture } from './photo/preparePhoto';
 import { unusable } from './prepared';
 import { rewritten, sizeOf } from './rewrite';
-import { bufferSource, sourceOf, type Source } from './source';
+import { bufferSource, type Source } from './source';
 
 export interface Outcome {
   media: MediaFields;
@@ -34,12 +34,12 @@ async function forTarget(source: Source, target: UploadRecord['target']): Promis
  */
 export async function prepare(
   store: ObjectStore,
-  { folder, sizeBytes, target }: Pick<UploadRecord, 'folder' | 'sizeBytes' | 'target'>,
+  source: Source,
+  { folder, target }: Pick<UploadRecord, 'folder' | 'target'>,
   statedKind?: MemoryKind,
 ): Promise<Outcome> {
   const recorded = statedKind === 'audio' || statedKind === 'video';
-  if (recorded && sizeBytes < SMALLEST_RECORDING) throw unusable('empty');
-  const source = sourceOf(store, receivedKey(folder), sizeBytes);
+  if (recorded && source.size < SMALLEST_RECORDING) throw unusable('empty');
   const { body, cover, screen, ...found } = await forTarget(source, target);
 
   const mediaKey = mediaKeyIn(folder, found.extension);

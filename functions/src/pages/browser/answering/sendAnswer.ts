@@ -51,7 +51,7 @@ async function upload(
     store: signedPartStore<{ kind: 'answer' }>(
       {
         start: ({ id, sizeBytes }) => post(`${url}/start`, { id, sizeBytes }),
-        sign: (id, from) => post(`${url}/sign`, { id, from }),
+        sign: (run) => post(`${url}/sign`, run),
         complete: (id) => post(`${url}/complete`, { id }),
       },
       // Chromium sends a Blob several times faster than the same bytes in an array.
