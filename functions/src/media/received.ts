@@ -1,5 +1,6 @@
 // What the store holds of an upload, by its own count.
 import { Readable } from 'node:stream';
+import { MB } from '@domain/limits';
 import type { UploadRecord } from '@domain/records/upload';
 import { LONGEST_RUN, partCount, runAt, type Layout, type Run } from '@domain/upload/parts';
 import { pMapIterable } from 'p-map';
@@ -9,8 +10,9 @@ import { sourceOf, type Source } from './prepare/source';
 
 type Upload = Layout & Pick<UploadRecord, 'folder'>;
 
-/** Each run is a request of its own to the store. */
-const READS_AT_ONCE = 16;
+/** Each run is a request of its own to the store, so several are read at once. */
+const READ_AHEAD_BYTES = 4 * MB;
+const MOST_READS = 32;
 
 /** In order, and with no part twice. A run of the wrong size does not count. */
 async function storedRuns(store: ObjectStore, upload: Upload): Promise<Run[]> {
@@ -45,6 +47,9 @@ export async function storedParts(store: ObjectStore, upload: Upload): Promise<n
 }
 
 function acrossRuns(store: ObjectStore, upload: Upload, runs: Run[]): Source {
+  const runsAhead = Math.ceil((READ_AHEAD_BYTES * runs.length) / upload.sizeBytes);
+  const concurrency = Math.min(runsAhead, MOST_READS);
+
   async function* chunks(start: number, end: number): AsyncGenerator<Buffer> {
     const within = runs.filter((run) => run.offset <= end && run.offset + run.sizeBytes > start);
     async function chunksOf(run: Run): Promise<Buffer[]> {
@@ -54,8 +59,7 @@ function acrossRuns(store: ObjectStore, upload: Upload, runs: Run[]): Source {
       };
       return (await store.read(runKey(upload.folder, run), range)).toArray();
     }
-    for await (const some of pMapIterable(within, chunksOf, { concurrency: READS_AT_ONCE }))
-      yield* some;
+    for await (const some of pMapIterable(within, chunksOf, { concurrency })) yield* some;
   }
 
   const read: ObjectStore['read'] = async (_key, range) =>
