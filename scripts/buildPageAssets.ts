@@ -19,6 +19,7 @@ export async function buildPageAssets(outDir: string): Promise<void> {
       ...shared,
       entryPoints: [
         'styles/site.css',
+        'styles/answer.css',
         'styles/fonts.css',
         'browser/memory.ts',
         'browser/longVideo.ts',

@@ -8,6 +8,8 @@ export type ScriptName = 'memory' | 'longVideo' | 'answer';
 /** Styles and scripts go inside each page, so that its first response is all that reading needs. */
 export interface PageAssets {
   css: string;
+  /** For the responder's form, which no other page should wait for. */
+  answerCss: string;
   /** With the fonts inside it, for a page that is opened from disk. */
   offlineCss: string;
   scripts: Record<ScriptName, string>;
@@ -20,6 +22,7 @@ function load(deps: Deps): PageAssets {
   const site = text('site.css');
   return {
     css: text('fonts.css').replaceAll('./fonts/', `${basePath(deps)}/fonts/`) + site,
+    answerCss: text('answer.css'),
     offlineCss: text('fonts-embedded.css') + site,
     scripts: {
       memory: text('memory.js'),

@@ -10,7 +10,7 @@ function hashSource(text: string): string {
 
 /** A page may run only our own script and style, and reach only us and the media store. */
 export function privacyHeaders(deps: Deps): RequestHandler[] {
-  const { css, scripts } = pageAssets(deps);
+  const { css, answerCss, scripts } = pageAssets(deps);
   const ours = deps.store ? ["'self'", deps.store.origin] : ["'self'"];
   return [
     helmet({
@@ -19,7 +19,7 @@ export function privacyHeaders(deps: Deps): RequestHandler[] {
         directives: {
           defaultSrc: ["'none'"],
           scriptSrc: Object.values(scripts).map(hashSource),
-          styleSrc: [hashSource(css)],
+          styleSrc: [css, answerCss].map(hashSource),
           fontSrc: ["'self'"],
           imgSrc: [...ours, 'blob:', 'data:'],
           mediaSrc: [...ours, 'blob:'],

@@ -28,7 +28,7 @@ export function Page({
   links = [],
   children,
 }: PageProps): ReactElement {
-  const { css = '', scripts } = use(AssetsContext);
+  const { css = '', answerCss = '', scripts } = use(AssetsContext);
   return (
     <html lang="en">
       <head>
@@ -41,6 +41,7 @@ export function Page({
         <title>{title}</title>
         <link rel="icon" href="data:," />
         <style dangerouslySetInnerHTML={{ __html: css }} />
+        {script === 'answer' && <style dangerouslySetInnerHTML={{ __html: answerCss }} />}
       </head>
       <body>
         <main className={className}>{children}</main>

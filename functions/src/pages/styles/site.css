@@ -3,4 +3,3 @@
 @import './message.css';
 @import './player.css';
 @import './memory.css';
-@import './answer.css';
