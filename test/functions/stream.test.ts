@@ -31,7 +31,7 @@ test('the first stretch is small and private, points into the file, and opens no
   expect(stretch).toMatchObject({
     type: expect.stringMatching(/^video\/mp4; codecs="avc1\.\w{6},mp4a\.40\.2"$/),
     durationSec: expect.closeTo(180, 0),
-    untilSec: expect.closeTo(2, 0),
+    untilSec: expect.closeTo(1, 0),
   });
   const [{ start, end }] = stretch.fragments;
   const range = await fetch(stretch.url, { headers: { Range: `bytes=${start}-${end - 1}` } });

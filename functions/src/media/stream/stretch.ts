@@ -9,14 +9,14 @@ import { keyFinder, sampleAt, sampleOf } from './samples';
 import type { Fragment, Stretch } from './shapes';
 
 /** The first stretch is all that loads before Play. Each later one is longer, up to a limit. */
-const FIRST_STRETCH_SEC = 2;
+const FIRST_STRETCH_SEC = 1;
 const GROWTH = 4;
 const MOST_SAMPLES = 4_000;
 
 // For each second that a stretch is meant to last.
 const MOST_BYTES = 0.75 * MB;
 /** A browser plays nothing of a fragment until it has all of it, so the first ones are small. */
-const FRAGMENT_BYTES = 2 * 1024;
+const FRAGMENT_BYTES = 4 * 1024;
 
 // How far a page loads ahead of what it plays: the lesser of these.
 const AHEAD_SEC = 40;

@@ -17,7 +17,7 @@ export function keepPlaying(player: HTMLMediaElement): SwitchSource {
   let signedAt = Date.now();
   let failedAt = 0;
   let everShown = player.readyState > 0;
-  let wantsToPlay = !player.paused;
+  let wantsToPlay = false;
   let place: number | null = null;
   let silence = 0;
 
@@ -26,6 +26,7 @@ export function keepPlaying(player: HTMLMediaElement): SwitchSource {
 
   function renew(address = afresh(source)): void {
     place ??= player.currentTime;
+    wantsToPlay ||= !player.paused;
     signedAt = Date.now();
     player.src = address;
     // A failure arrives as the player's "error" event too.

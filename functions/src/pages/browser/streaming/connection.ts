@@ -1,11 +1,21 @@
 import type { Fragment, Stretch } from '../../../media/stream/shapes';
 
 const SILENCE_MS = 10_000;
+/** About what a slow link carries while a request is on its way. */
+const OVERLAP_BYTES = 48 * 1024;
+
+/** Fragments that follow one another in the file, so that one request fetches them. */
+interface Row {
+  start: number;
+  end: number;
+  fragments: Fragment[];
+}
 
 /** Requests that end together: when they are closed, or when one of them falls silent. */
 export interface Connection {
-  /** Null where the server has no stream to give. */
   ask(query: string): Promise<Stretch | null>;
+  /** Asks for the stretch that will be downloaded next, so that the link does not idle between two. */
+  askAhead(query: string): void;
   /** Gives each fragment, heading and all, as soon as the store has sent its bytes. */
   download(url: string, fragments: Fragment[]): AsyncGenerator<Uint8Array<ArrayBuffer>>;
   close(): void;
@@ -15,51 +25,91 @@ export function bytesOf(base64: string): Uint8Array<ArrayBuffer> {
   return Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
 }
 
-/** Fragments that follow one another in the file, and the range that they make up. */
-function rowsOf(fragments: Fragment[]): { start: number; end: number; row: Fragment[] }[] {
-  const rows: ReturnType<typeof rowsOf> = [];
+function rowsOf(fragments: Fragment[]): Row[] {
+  const rows: Row[] = [];
   for (const fragment of fragments) {
     const last = rows[rows.length - 1];
     if (last?.end === fragment.start) {
-      last.row.push(fragment);
+      last.fragments.push(fragment);
       last.end = fragment.end;
     } else {
-      rows.push({ ...fragment, row: [fragment] });
+      rows.push({ start: fragment.start, end: fragment.end, fragments: [fragment] });
     }
   }
   return rows;
+}
+
+/** Keeps a failure quiet until its promise is awaited. */
+function forLater<T>(answer: Promise<T>): Promise<T> {
+  answer.catch(() => undefined);
+  return answer;
+}
+
+/** Null where the server has no stream to give. */
+export async function fetchStretch(
+  address: string,
+  query: string,
+  signal?: AbortSignal,
+): Promise<Stretch | null> {
+  const response = await fetch(`${address}?${query}`, { signal });
+  return response.status === 200 ? response.json() : null;
 }
 
 export function connect(address: string): Connection {
   const requests = new AbortController();
   const { signal } = requests;
   const close = (): void => requests.abort();
+  let nextStretch: Promise<Stretch | null> | undefined;
+  let nextRange: Promise<Response | undefined> | undefined;
 
   function heard<T>(answer: Promise<T>): Promise<T> {
     const silence = setTimeout(close, SILENCE_MS);
     return answer.finally(() => clearTimeout(silence));
   }
 
+  function fetchRange(url: string, { start, end }: Row): Promise<Response> {
+    return heard(fetch(url, { headers: { Range: `bytes=${start}-${end - 1}` }, signal }));
+  }
+
+  function fetchAhead(url: string, row: Row | undefined): typeof nextRange {
+    const range = row
+      ? fetchRange(url, row)
+      : nextStretch?.then((stretch) => {
+          const [first] = rowsOf(stretch?.fragments ?? []);
+          return stretch && first ? fetchRange(stretch.url, first) : undefined;
+        });
+    return range && forLater(range);
+  }
+
   return {
     close,
 
-    async ask(query) {
-      const response = await heard(fetch(`${address}?${query}`, { signal }));
-      return response.status === 200 ? heard<Stretch>(response.json()) : null;
+    ask(query) {
+      const stretch = nextStretch ?? heard(fetchStretch(address, query, signal));
+      nextStretch = undefined;
+      return stretch;
+    },
+
+    askAhead(query) {
+      nextStretch ??= forLater(heard(fetchStretch(address, query, signal)));
     },
 
     async *download(url, fragments) {
-      for (const { start, end, row } of rowsOf(fragments)) {
-        const headers = { Range: `bytes=${start}-${end - 1}` };
-        const { status, body } = await heard(fetch(url, { headers, signal }));
+      const rows = rowsOf(fragments);
+      for (const [index, row] of rows.entries()) {
+        const { status, body } = (await nextRange) ?? (await fetchRange(url, row));
+        nextRange = undefined;
         if (status !== 206 || !body) throw new Error('The store gave no range.');
         const reader = body.getReader();
         let held: Uint8Array = new Uint8Array();
-        for (const fragment of row) {
-          const heading = bytesOf(fragment.heading);
-          const bytes = new Uint8Array(heading.length + fragment.end - fragment.start);
+        for (const { heading: text, start, end } of row.fragments) {
+          const heading = bytesOf(text);
+          const bytes = new Uint8Array(heading.length + end - start);
           bytes.set(heading);
           for (let filled = heading.length; filled < bytes.length;) {
+            if (row.end - end + bytes.length - filled <= OVERLAP_BYTES) {
+              nextRange ??= fetchAhead(url, rows[index + 1]);
+            }
             const arrived = held.length ? held : (await heard(reader.read())).value;
             if (!arrived) throw new Error('The store gave a part of the range.');
             const taken = arrived.subarray(0, bytes.length - filled);

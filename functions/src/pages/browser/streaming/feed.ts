@@ -32,7 +32,6 @@ export function feed(stream: Stream, seconds: number, first?: Stretch): () => vo
   let isStopped = false;
   /** The stretch under way, and how many of its fragments are in the buffer. */
   let place = { query: queryAt(seconds), added: 0 };
-  let early: Promise<Stretch | null> | undefined = first && Promise.resolve(first);
   let failures = 0;
   let storeFailures = 0;
 
@@ -50,11 +49,8 @@ export function feed(stream: Stream, seconds: number, first?: Stretch): () => vo
       stream.hasFlowed = true;
       if (failures) clearTrouble();
       failures = storeFailures = 0;
-      if (++place.added > fragments.length / 2 && next && !early && isDue(next.dueSec)) {
-        early = connection.ask(next.query);
-        // A failure is met when its turn comes.
-        early.catch(() => undefined);
-      }
+      place.added++;
+      if (next && isDue(next.dueSec)) connection.askAhead(next.query);
     }
   }
 
@@ -70,15 +66,14 @@ export function feed(stream: Stream, seconds: number, first?: Stretch): () => vo
       await sleep(RETRY_MS);
     }
     connection = connect(address);
-    early = undefined;
   }
 
   async function run(): Promise<void> {
     while (!isStopped) {
       let stretch: Stretch | null = null;
       try {
-        stretch = await (early ?? connection.ask(place.query));
-        early = undefined;
+        stretch = first ?? (await connection.ask(place.query));
+        first = undefined;
         if (isStopped) return;
         if (!stretch) return stream.giveUp();
         await pour(stretch);

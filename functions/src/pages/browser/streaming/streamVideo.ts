@@ -3,7 +3,7 @@ import { onAny } from '../dom';
 import type { SwitchSource } from '../keepPlaying';
 import { clearTrouble } from '../trouble';
 import { createBuffer } from './buffer';
-import { connect } from './connection';
+import { fetchStretch } from './connection';
 import { feed, queryAt, type Stream } from './feed';
 
 /** Seeks that come faster than this are a drag, and only the last of them is fetched. */
@@ -74,7 +74,9 @@ function takeOver(
 
   onAny(video, ['play', 'seeking'], () => (stream.isWanted = true));
   video.addEventListener('seeking', () => {
-    if (isOurs() && (playableUntil(video) <= video.currentTime || hasHole())) feedFromHere();
+    // Until a stretch has come, the buffer may still show what is about to be cleared.
+    const isHeld = reachedSec > 0 && playableUntil(video) > video.currentTime && !hasHole();
+    if (isOurs() && !isHeld) feedFromHere();
   });
   video.addEventListener('waiting', () => isOurs() && mendHole());
   video.addEventListener('emptied', () => isOurs() || stop());
@@ -90,12 +92,10 @@ export async function streamVideo(
   video: HTMLVideoElement,
   switchSource: SwitchSource,
 ): Promise<void> {
-  // How Apple's browsers turn an upright video in a stream has not been seen.
+  // Nobody has checked that Apple's browsers turn a sideways video upright in a stream.
   if (!window.MediaSource || navigator.vendor.startsWith('Apple')) return;
   const address = video.src.replace(/\/media\b[^/]*$/, '/stream');
-  const first = await connect(address)
-    .ask(queryAt(0))
-    .catch(() => null);
+  const first = await fetchStretch(address, queryAt(0)).catch(() => null);
   if (first && video.readyState === 0 && MediaSource.isTypeSupported(first.type)) {
     takeOver(video, switchSource, address, first);
   }
