@@ -120,7 +120,9 @@ export function objectStoreContract(store: ObjectStore, pagesOrigin: string) {
 
   test('answers a range with 206, and resumes a download under a new address', async () => {
     await write(key, '0123456789');
-    const start = await fetch(await getUrl(), { headers: { Range: 'bytes=0-1' } });
+    const asked = { Range: 'bytes=0-1', Origin: pagesOrigin };
+    const start = await fetch(await getUrl(), { headers: asked });
+    expect(['*', pagesOrigin]).toContain(start.headers.get('Access-Control-Allow-Origin'));
     expect([start.status, await start.text()]).toEqual([206, '01']);
     expect(start.headers.get('Content-Range')).toBe('bytes 0-1/10');
 
@@ -143,16 +145,19 @@ export function objectStoreContract(store: ObjectStore, pagesOrigin: string) {
     await expect.poll(() => accepted(put, noise(7))).toBe(false);
   });
 
-  test('lets the responder’s page send parts from its own origin', async () => {
-    const response = await fetch(await putUrl(7), {
+  test.for([
+    ['the responder’s page send parts', 'PUT', 'content-type'],
+    ['the recipient’s page read ranges', 'GET', 'range'],
+  ])('lets %s from its own origin', async ([, method, header]) => {
+    const response = await fetch(await (method === 'PUT' ? putUrl(7) : getUrl()), {
       method: 'OPTIONS',
       headers: {
         Origin: pagesOrigin,
-        'Access-Control-Request-Method': 'PUT',
-        'Access-Control-Request-Headers': 'content-type',
+        'Access-Control-Request-Method': method,
+        'Access-Control-Request-Headers': header,
       },
     });
     expect(['*', pagesOrigin]).toContain(response.headers.get('Access-Control-Allow-Origin'));
-    expect(response.headers.get('Access-Control-Allow-Methods')).toContain('PUT');
+    expect(response.headers.get('Access-Control-Allow-Methods')).toContain(method);
   });
 }
