@@ -3,8 +3,9 @@ import { FIRST_RUN, LONGEST_RUN } from './parts';
 /** As many as a browser opens to one host. */
 export const MOST_AT_ONCE = 6;
 
-/** How long a run may take: this at first, and more as the link proves steady. */
+/** How long a run may take: briefly at first, and longer as the link proves steady. */
 const BRIEF_MS = 300;
+const LONGEST_MS = 4_000;
 const SHARE_OF_STEADY_TIME = 1 / 40;
 /** A run that takes longer than this does so for its size, and not for the distance. */
 const FARTHEST_MS = 1_000;
@@ -30,7 +31,7 @@ export function createGauge(): Gauge {
   let msPerPart = 10;
   /** Since the last loss, and no older than the rate needs. */
   let arrivals: { at: number; parts: number }[] = [];
-  let steadySince = Date.now();
+  let steadySince = 0;
   let lostAt = -Infinity;
   let quickestMs = Infinity;
   let quickestAtLoss = Infinity;
@@ -50,18 +51,19 @@ export function createGauge(): Gauge {
 
     arrived(startedAt, parts) {
       const now = Date.now();
+      if (arrivals.length === 0) steadySince = startedAt;
       quickestMs = Math.min(quickestMs, now - startedAt);
       const since = Math.max(steadySince, now - 2 * Math.max(now - startedAt, 1));
       arrivals = [...arrivals.filter(({ at }) => at > since), { at: now, parts }];
       msPerPart = Math.max(now - since, 1) / arrivals.reduce((sum, run) => sum + run.parts, 0);
-      const allowedMs = Math.max(briefMs(), (now - steadySince) * SHARE_OF_STEADY_TIME);
-      allow(Math.max(allowance, allowedMs / msPerPart));
+      const earnedMs = Math.min((now - steadySince) * SHARE_OF_STEADY_TIME, LONGEST_MS);
+      allow(Math.max(allowance, Math.max(briefMs(), earnedMs) / msPerPart));
     },
 
     lost(startedAt) {
       // One drop takes all the runs under way, and those that then meet its dead connections.
       if (startedAt < lostAt + BRIEF_MS) return;
-      steadySince = lostAt = Date.now();
+      lostAt = Date.now();
       // Runs that queue behind each other hide how near the store is, so fewer are tried for as long
       // as that shows it to be nearer.
       const probing = briefMs() > 3 * BRIEF_MS && quickestMs < 0.8 * quickestAtLoss;

@@ -42,7 +42,7 @@ function storeOver(carry: (n: number, options: PartOptions) => Promise<unknown>)
 function start(store, bytes: Uint8Array, more = {}) {
   return uploadFile({
     store,
-    file: { id: 'file', target, sizeBytes: bytes.length },
+    file: { id: crypto.randomUUID(), target, sizeBytes: bytes.length },
     readPart: async (offset, length) => bytes.slice(offset, offset + length),
     ...more,
   }).then(

@@ -1,4 +1,5 @@
-import { createGauge, MOST_AT_ONCE } from './gauge';
+import { Refusal } from '../refusal';
+import { createGauge, MOST_AT_ONCE, type Gauge } from './gauge';
 import type { PartOptions, PartStore, UploadFile, UploadState, UploadTarget } from './mediaStore';
 import { createPacer } from './pacing';
 import { LONGEST_RUN, missingRuns, partCount, runAt, type Run } from './parts';
@@ -22,13 +23,17 @@ const largeFiles = createLane(MOST_AT_ONCE);
 const smallFiles = createLane(MOST_AT_ONCE);
 const reading = createLane(1);
 
+/** By file id. An upload that starts again must not repeat the runs that were too long for its link. */
+const gauges = new Map<string, Gauge>();
+
 async function sendMissingParts<Target extends UploadTarget>(
   { store, file, readPart, onProgress }: Upload<Target>,
   { partBytes, storedParts }: UploadState,
   signal: AbortSignal,
 ): Promise<void> {
   const layout = { sizeBytes: file.sizeBytes, partBytes };
-  const gauge = createGauge();
+  const gauge = gauges.get(file.id) ?? createGauge();
+  gauges.set(file.id, gauge);
   const pace = createPacer(gauge, signal);
   const missing = missingRuns(layout, new Set(storedParts), gauge.runLength);
   const inMemory = partCount(layout) <= SMALL_FILE ? smallFiles : largeFiles;
@@ -107,6 +112,10 @@ export async function uploadFile<Target extends UploadTarget>(
       await sendMissingParts(upload, state, run.signal);
       await retry(run.signal, () => store.complete(file.id));
     });
+    gauges.delete(file.id);
+  } catch (error) {
+    if (error instanceof Refusal) gauges.delete(file.id);
+    throw error;
   } finally {
     forget();
     run.abort();
