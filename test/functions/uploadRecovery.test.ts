@@ -106,11 +106,31 @@ describe('the sweep', () => {
     expect(h.inbox.to(owner.email)).toHaveLength(1);
 
     outage.mockRestore();
-    await sweepAfter(h, HOUR);
     const [kept] = (await unpreparedFiles(h.deps, owner.id)).values();
     expect([await h.readFile(kept.key), storedSizes(h)]).toEqual([noise(100), [100]]);
     await send(noise(100));
     expect(await memory()).toMatchObject({ sizeBytes: 100, mediaProblem: null });
+  });
+
+  test('joins the parts of a failed file, where a store error left them', async ({ h }) => {
+    const { send } = await draftFor(h, 'audio');
+    vi.spyOn(h.store, 'write').mockRejectedValueOnce(new Error('Unavailable'));
+    await expect(send(noise(28))).rejects.toThrow('is kept');
+    await sweepAfter(h, HOUR);
+    const [{ folder }] = await h.all('uploads', { status: 'failed' });
+    expect([await h.readFile(`${folder}received`), storedSizes(h)]).toEqual([noise(28), [28]]);
+  });
+
+  test('keeps no joined original of a file that a retry brought through meanwhile', async ({
+    h,
+  }) => {
+    const { sendOnePart, store } = await draftFor(h);
+    await sendOnePart(noise(100));
+    const [{ id }] = await h.all('uploads');
+    await h.update('uploads', id, { status: 'failed', dueAt: h.clock.now() });
+    void duringPrepare(h, () => store.complete('file'));
+    await h.sweep();
+    expect([storedSizes(h), (await h.get('uploads', id)).status]).toEqual([[100], 'done']);
   });
 
   test('removes the uploaded original, where a crash left it', async ({ h }) => {

@@ -5,7 +5,7 @@ import type { Deps } from '../lib/deps';
 import { liveAccount } from '../lib/liveAccount';
 import { read, refOf, stored } from '../lib/records';
 import { transact } from '../lib/transact';
-import { partsFolder } from './keys';
+import { partsFolder, receivedKey } from './keys';
 import { amend, LONGEST_RUN_MS, lookAgainLater, requireStore, reread } from './ledger';
 import { joinParts } from './received';
 
@@ -14,11 +14,16 @@ export async function keepWhole(deps: Deps, upload: UploadRecord): Promise<void>
   const store = requireStore(deps);
   await joinParts(store, upload);
   await store.removeAll(partsFolder(upload.folder));
-  await transact(deps, async (tx) => {
-    if ((await reread(deps, tx, upload))?.status !== 'failed') return;
-    amend(deps, tx, upload, { dueAt: null });
-    lookAgainLater(deps, tx, upload, partsFolder(upload.folder));
+  const status = await transact(deps, async (tx) => {
+    const current = await reread(deps, tx, upload);
+    if (current?.status === 'failed') {
+      amend(deps, tx, upload, { dueAt: null });
+      lookAgainLater(deps, tx, upload, partsFolder(upload.folder));
+    }
+    return current?.status;
   });
+  // Another try brought it through while the parts were being joined.
+  if (status === 'done') await store.remove(receivedKey(upload.folder));
 }
 
 /** Keeps a memory's file that failed preparation, and tells the owner. False if it is not wanted. */
