@@ -1,6 +1,6 @@
 import type { Call } from '@domain/calls';
 import type { MediaStore } from '@domain/upload/mediaStore';
-import { PART_BYTES } from '@domain/upload/parts';
+import { LONGEST_RUN, PART_BYTES } from '@domain/upload/parts';
 import { uploadFile } from '@domain/upload/uploadFile';
 import { onTestFinished, vi } from 'vitest';
 
@@ -38,6 +38,21 @@ export function mediaStoreContract(objects: ObjectStore, create: (call: Call) =>
     expect((await download(await store.getUrl((await memory()).mediaKey))).equals(bytes)).toBe(
       true,
     );
+  });
+
+  test('takes runs of parts of every length, and a short last one', async ({ h }) => {
+    const { store, target, memory } = await phone(h);
+    const bytes = noise((2 * LONGEST_RUN - 1) * PART_BYTES + 100);
+    await store.startUpload({ id: 'file', target, sizeBytes: bytes.length });
+    let done = 0;
+    for (const count of [LONGEST_RUN, 16, 8, 4, 1, 1, 2]) {
+      const run = bytes.subarray(done * PART_BYTES, (done + count) * PART_BYTES);
+      await store.uploadPart('file', done + 1, run);
+      done += count;
+    }
+    await store.complete('file');
+    const whole = await download(await store.getUrl((await memory()).mediaKey));
+    expect(whole.equals(bytes)).toBe(true);
   });
 
   test('every step can be repeated after the end', async ({ h }) => {
