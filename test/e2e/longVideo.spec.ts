@@ -59,6 +59,21 @@ async function expectNoTrouble(page: Page) {
   await expect(page.getByText('could not be loaded')).toBeHidden();
 }
 
+/** Fails the next request for the far half of the file, which no stretch under way can be. */
+async function failOnce(page: Page, fail: (route: Route) => unknown) {
+  const far = longVideo().bytes.length / 2;
+  const failure = { happened: false };
+  await page.route(STORE, (route) => {
+    const start = Number(/\d+/.exec(route.request().headers().range ?? ''));
+    if (failure.happened || start < far) return route.fallback();
+    failure.happened = true;
+    return fail(route);
+  });
+  return failure;
+}
+
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+
 test('a long video loads a second before Play, and keeps a bounded way ahead after it', async ({
   page,
   open,
@@ -68,7 +83,7 @@ test('a long video loads a second before Play, and keeps a bounded way ahead aft
   await open();
   await expect.poll(() => bufferedUntil(page)).toBeGreaterThan(0.5);
   await expectAccessible(page);
-  expect(asked).toHaveLength(1);
+  await expect.poll(() => asked).toHaveLength(2);
   expect(await bufferedUntil(page)).toBeLessThan(2);
   expect(await read(page, ({ duration, paused }) => ({ duration, paused }))).toEqual({
     duration: expect.closeTo(180, 0),
@@ -154,10 +169,11 @@ test('after a pause of two hours, and at an address that has expired, it streams
   await pause(page);
   await expect.poll(() => bufferedUntil(page)).toBeGreaterThan(40);
   await page.clock.setSystemTime(Date.now() + 2 * HOUR);
-  await page.route(STORE, (route) => route.fulfill({ status: 403 }), { times: 1 });
+  const failure = await failOnce(page, (route) => route.fulfill({ status: 403 }));
   await seek(page, 120);
   await resume(page);
   await expectPlayingFrom(page, 120);
+  expect(failure.happened).toBe(true);
   await expectStream(page);
   await expectNoTrouble(page);
 });
@@ -183,11 +199,41 @@ test('a request that hangs is made again', async ({ page, open }) => {
   await play(page);
   await pause(page);
   await expect.poll(() => bufferedUntil(page)).toBeGreaterThan(40);
-  await page.route(STORE, () => undefined, { times: 1 });
+  const failure = await failOnce(page, () => undefined);
   await seek(page, 120);
   await resume(page);
   await expectPlayingFrom(page, 120);
+  expect(failure.happened).toBe(true);
   await expectStream(page);
+});
+
+test('one failure of the server does not end the stream', async ({ page, open, consoleErrors }) => {
+  consoleErrors.allow(/503/);
+  await open();
+  await play(page);
+  const refused = page.waitForResponse((response) => response.status() === 503);
+  await page.route(/\/stream\?at=120/, (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await seek(page, 120);
+  await refused;
+  await expectPlayingFrom(page, 120);
+  await expectStream(page);
+});
+
+test('a file that was cut off plays as far as it goes, and says so', async ({ page, open }) => {
+  const { bytes } = longVideo();
+  await open({ bytes: bytes.subarray(0, bytes.length * 0.9) });
+  await play(page);
+  await read(page, (video) => void (video.playbackRate = 16));
+  await expect(page.getByText('could not be played from that point')).toBeVisible({
+    timeout: 120_000,
+  });
+  await expectNoTrouble(page);
+  await expect(videoOn(page)).toHaveJSProperty('currentTime', 0);
+  await expect(videoOn(page)).toHaveJSProperty('paused', true);
+  await read(page, (video) => void (video.playbackRate = 1));
+  await resume(page);
+  await expectPlayingFrom(page, 0);
+  await expect(page.getByText('could not be played from that point')).toBeHidden();
 });
 
 test('a link that is revoked meanwhile ends at the next stretch', async ({
@@ -240,11 +286,13 @@ test.describe('the plain file takes over', () => {
       await expect.poll(() => bufferedUntil(page)).toBeGreaterThan(40);
       await fail(page);
       await read(page, (video) => {
+        video.playbackRate = 1.5;
         video.currentTime = 120;
         video.play().catch(() => undefined);
       });
       await expectFile(page);
       await expectPlayingFrom(page, 120);
+      await expect(videoOn(page)).toHaveJSProperty('playbackRate', 1.5);
       await expectNoTrouble(page);
     });
   }

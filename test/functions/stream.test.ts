@@ -93,6 +93,7 @@ test('all but an ordinary long MP4 is left to play as it is', async ({ h }) => {
     'trimmed at its start': { bytes: changed('elst', 16, 15_000) },
     'trimmed at its end': { bytes: changed('elst', 12, 60_000) },
     slowed: { bytes: changed('elst', 20, 0x8000) },
+    'with long stills': { bytes: changed('stts', 16, 900_000) },
     'with a table that is empty': { bytes: changed('stsc', 8, 0) },
     'with no index': { bytes: Buffer.from('Not a video at all.') },
   } as const;

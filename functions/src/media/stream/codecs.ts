@@ -9,6 +9,10 @@ export interface Codec {
 }
 
 const PICTURE_FIELD_BYTES = 78;
+const HEIGHT_AT = 26;
+const HD_LINES = 720;
+/** BT.601 in its limited range. Colours that the picture itself names outrank these. */
+const SD_COLOURS = makeBox('colr', [Buffer.from('nclx'), Buffer.of(0, 6, 0, 6, 0, 6, 0)]);
 /** By the description's version. QuickTime's own versions add fields. */
 const SOUND_FIELD_BYTES = [28, 44];
 const MPEG4_SOUND = 0x40;
@@ -29,6 +33,9 @@ function h264(entry: Box): Codec | null {
   if (!settings) return null;
   // QuickTime may end the list with four zeros, which are no box.
   const parts = children(after(entry, PICTURE_FIELD_BYTES)).map((part) => part.bytes);
+  // Where a small picture names no colours, Chromium takes HD's in a stream and SD's in a file.
+  const isSmall = entry.body.readUInt16BE(HEIGHT_AT) < HD_LINES;
+  if (isSmall && !child(after(entry, PICTURE_FIELD_BYTES), 'colr')) parts.push(SD_COLOURS);
   const bytes = makeBox('avc1', [entry.body.subarray(0, PICTURE_FIELD_BYTES), ...parts]);
   return described(`avc1.${settings.body.toString('hex', 1, 4)}`, bytes);
 }

@@ -4,7 +4,7 @@ import { scaleOf, secondsOf, timescaleOf, tracksOf, type Track } from '../prepar
 import type { Source } from '../prepare/source';
 import { codecOf, type Codec } from './codecs';
 import { shiftOf } from './edits';
-import { sampleOf, type Sample } from './samples';
+import { longestDuration, sampleOf, type Sample } from './samples';
 
 export interface StreamTrack extends Track {
   codec: Codec;
@@ -29,6 +29,8 @@ export const HEAD_START_SEC = 2;
 // A stream plays only where it has every track, so they must begin and end with the movie.
 const LATEST_START_SEC = 0.25;
 const EARLIEST_END_SEC = 2;
+/** A stream stalls at a longer still or silence, as a screen recording may have. */
+const LONGEST_SAMPLE_SEC = 2;
 
 export function decodedSec({ scale, shift }: StreamTrack, { time }: Sample): number {
   return (time + shift) / scale;
@@ -49,6 +51,7 @@ function forStreaming(track: Track, header: Box): StreamTrack | null {
   // A stream drops a key frame that lies before its start, and with it every frame up to the next.
   const opens = track.handler === 'soun' || (first.isKey && first.delay + shift >= 0);
   const fits =
+    longestDuration(track) <= LONGEST_SAMPLE_SEC * streamed.scale &&
     decodedSec(streamed, first) >= -HEAD_START_SEC &&
     startSec <= LATEST_START_SEC &&
     endSec >= secondsOf(header) - EARLIEST_END_SEC;

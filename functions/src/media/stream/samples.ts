@@ -83,6 +83,14 @@ export function keyFinder({ table }: Track): (sample: number) => number {
   };
 }
 
+export function longestDuration({ table }: Track): number {
+  const runs = required(table, 'stts').body;
+  let longest = 0;
+  for (let at = 8; at < 8 + runs.readUInt32BE(4) * 8; at += 8)
+    longest = Math.max(longest, runs.readUInt32BE(at + 4));
+  return longest;
+}
+
 /** The sample that is being decoded at a time, or the nearest one. */
 export function sampleAt(track: Track, time: number): number {
   const runs = required(track.table, 'stts').body;

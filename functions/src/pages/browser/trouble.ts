@@ -1,8 +1,14 @@
 import { part } from './dom';
 
 export const RETRY_MS = 4_000;
+/** A request can hang, with no error to recover from. */
+export const SILENCE_MS = 8_000;
 
 let triedWhileReachable = false;
+
+export function isStarved(player: HTMLMediaElement): boolean {
+  return player.readyState < player.HAVE_FUTURE_DATA;
+}
 
 export function showUnsupported(): void {
   part('.media').hidden = true;
@@ -12,6 +18,10 @@ export function showUnsupported(): void {
 
 export function showInterrupted(): void {
   part('.interrupted').hidden = false;
+}
+
+export function showDamaged(shown: boolean): void {
+  part('.damaged').hidden = !shown;
 }
 
 export function clearTrouble(): void {

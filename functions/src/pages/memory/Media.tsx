@@ -117,6 +117,9 @@ export function Media({ memory, path, fileName }: MediaProps & { fileName: strin
         <p className="problem interrupted" hidden>
           The {noun} could not be loaded. Check your connection, and it will carry on by itself.
         </p>
+        <p className="problem damaged" hidden>
+          The {noun} could not be played from that point. Keep saves all that there is of it.
+        </p>
       </div>
     </>
   );

@@ -1,6 +1,6 @@
 import type { Fragment, Stretch } from '../../../media/stream/shapes';
+import { SILENCE_MS } from '../trouble';
 
-const SILENCE_MS = 10_000;
 /** About what a slow link carries while a request is on its way. */
 const OVERLAP_BYTES = 48 * 1024;
 
@@ -45,6 +45,9 @@ function forLater<T>(answer: Promise<T>): Promise<T> {
   return answer;
 }
 
+/** The server was reached, and failed. */
+export class ServerFault extends Error {}
+
 /** Null where the server has no stream to give. */
 export async function fetchStretch(
   address: string,
@@ -52,6 +55,7 @@ export async function fetchStretch(
   signal?: AbortSignal,
 ): Promise<Stretch | null> {
   const response = await fetch(`${address}?${query}`, { signal });
+  if (response.status >= 500 || response.status === 429) throw new ServerFault();
   return response.status === 200 ? response.json() : null;
 }
 

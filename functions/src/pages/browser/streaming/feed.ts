@@ -1,11 +1,11 @@
 import type { Stretch } from '../../../media/stream/shapes';
 import { nextOf, sleep } from '../dom';
-import { clearTrouble, RETRY_MS, showInterrupted } from '../trouble';
+import { clearTrouble, isStarved, RETRY_MS, showInterrupted } from '../trouble';
 import type { VideoBuffer } from './buffer';
-import { connect } from './connection';
+import { connect, ServerFault } from './connection';
 
-/** How often in a row the store may fail while the server answers. */
-const STORE_TRIES = 3;
+/** How often in a row the server or the store may fail, while there is a connection. */
+const MOST_FAULTS = 3;
 
 /** What all feeds of one video share. */
 export interface Stream {
@@ -33,36 +33,37 @@ export function feed(stream: Stream, seconds: number, first?: Stretch): () => vo
   /** The stretch under way, and how many of its fragments are in the buffer. */
   let place = { query: queryAt(seconds), added: 0 };
   let failures = 0;
-  let storeFailures = 0;
+  let faults = 0;
 
+  // A player that waits for more does not move on to where more would be due.
+  const isWaiting = (): boolean => isStarved(video) && (video.seeking || !video.paused);
   const isDue = (dueSec: number): boolean => stream.isWanted && video.currentTime >= dueSec;
-  const playerMoves = (): Promise<unknown> => nextOf(video, ['play', 'seeking', 'timeupdate']);
+  const playerMoves = (): Promise<unknown> =>
+    nextOf(video, ['play', 'seeking', 'timeupdate', 'waiting']);
 
   async function pour({ url, fragments, next }: Stretch): Promise<void> {
     for await (const fragment of connection.download(url, fragments.slice(place.added))) {
       while (!isStopped && !(await buffer.add(fragment))) {
         // With no room and nothing to play, waiting would make none.
-        if (isStarved()) stream.giveUp();
+        if (isStarved(video)) stream.giveUp();
         await nextOf(video, ['timeupdate', 'waiting']);
       }
       if (isStopped) return;
       stream.hasFlowed = true;
       if (failures) clearTrouble();
-      failures = storeFailures = 0;
+      failures = faults = 0;
       place.added++;
       if (next && isDue(next.dueSec)) connection.askAhead(next.query);
     }
   }
 
-  function isStarved(): boolean {
-    return video.readyState < video.HAVE_FUTURE_DATA;
-  }
-
-  async function recover(byStore: boolean): Promise<void> {
+  async function recover(isFault: boolean): Promise<void> {
     connection.close();
-    if (!stream.hasFlowed || (byStore && ++storeFailures >= STORE_TRIES)) return stream.giveUp();
+    // The plain file would interrupt what is still playing from the buffer.
+    const hopeless = isFault && ++faults >= MOST_FAULTS && (isStarved(video) || video.paused);
+    if (!stream.hasFlowed || hopeless) return stream.giveUp();
     if (failures++) {
-      if (isStarved()) showInterrupted();
+      if (isStarved(video)) showInterrupted();
       await sleep(RETRY_MS);
     }
     connection = connect(address);
@@ -77,8 +78,8 @@ export function feed(stream: Stream, seconds: number, first?: Stretch): () => vo
         if (isStopped) return;
         if (!stretch) return stream.giveUp();
         await pour(stretch);
-      } catch {
-        if (!isStopped) await recover(stretch !== null);
+      } catch (error) {
+        if (!isStopped) await recover(stretch !== null || error instanceof ServerFault);
         continue;
       }
       if (isStopped) return;
@@ -87,7 +88,9 @@ export function feed(stream: Stream, seconds: number, first?: Stretch): () => vo
       stream.onReached(untilSec);
       if (!next) return;
       place = { query: next.query, added: 0 };
-      while (!isStopped && !isDue(next.dueSec)) await playerMoves();
+      // Play should not wait for the server, which may have gone cold by then.
+      if (!stream.isWanted) connection.askAhead(next.query);
+      while (!isStopped && !isDue(next.dueSec) && !isWaiting()) await playerMoves();
     }
   }
 
