@@ -83,6 +83,19 @@
   max-width: none;
 }
 
+/* Setting up a picture or a player is slow, so the first frame holds only the words above it. */
+.wide .media,
+.wide .media ~ *,
+.wide + footer {
+  animation: after-the-words 1ms;
+}
+@keyframes after-the-words {
+  from,
+  to {
+    visibility: hidden;
+    content-visibility: hidden;
+  }
+}
 video,
 .picture {
   display: block;
