@@ -13,8 +13,12 @@ test('the profile and each preference are saved', async ({ page, admin, owner, s
   await expect(shown(page, /^Version \d+\.\d+/)).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('switch', { name: 'When a memory is opened' }).uncheck();
-  await page.getByRole('switch', { name: 'When a Spark is answered' }).uncheck();
+  for (const name of ['When a memory is opened', 'When a Spark is answered']) {
+    const choice = page.getByRole('switch', { name });
+    await expect(choice).toBeChecked();
+    await choice.click();
+    await expect(choice).not.toBeChecked();
+  }
   await row(page, 'Links expire, Never').click();
   await page.getByRole('radio', { name: 'After 30 days' }).click();
   await expect(row(page, 'Links expire, After 30 days')).toBeVisible();
