@@ -22,6 +22,8 @@ interface Question extends RunName {
 }
 
 export interface AddressBook {
+  /** Asks for addresses before any run needs them. */
+  askAhead(from: RunName): void;
   urlOf(run: RunName, signal?: AbortSignal): Promise<string>;
 }
 
@@ -45,6 +47,11 @@ export function createAddressBook(
     return question;
   }
 
+  function askAhead(from: RunName): void {
+    // If this fails, the run that lacks its address asks again.
+    ask(from).answered.catch(() => undefined);
+  }
+
   function lookUp({ number, sizeBytes }: RunName): string | undefined {
     for (const batch of batches.filter(({ at }) => Date.now() - at < RENEW_AFTER_MS)) {
       const { urls } = batch;
@@ -53,8 +60,7 @@ export function createAddressBook(
       const last = urls[URLS_AT_ONCE - 1];
       if (last && !batch.followed && index >= URLS_AT_ONCE - RUNNING_LOW) {
         batch.followed = true;
-        // If this fails, the run that lacks its address asks again.
-        ask(last).answered.catch(() => undefined);
+        askAhead(last);
       }
       return urls[index]?.url;
     }
@@ -66,6 +72,7 @@ export function createAddressBook(
   }
 
   return {
+    askAhead,
     async urlOf(run, signal) {
       const likely = [...open].find(
         ({ number, sizeBytes }) => sizeBytes === run.sizeBytes && number <= run.number,

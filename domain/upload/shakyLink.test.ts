@@ -122,6 +122,10 @@ test.each([
   expect(await shareUsed(link)).toBeGreaterThan(0.9);
 });
 
+test('a fast link is not left idle while its runs grow', async () => {
+  expect(await shareUsed({ megabits: 200, roundTripMs: 300 })).toBeGreaterThan(0.92);
+});
+
 test.each([
   { megabits: 0.3, roundTripMs: 300, cutEveryMs: 10_000 },
   { megabits: 1, roundTripMs: 100, cutEveryMs: 3_300 },

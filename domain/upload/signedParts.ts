@@ -1,5 +1,6 @@
-import { createAddressBook, type AddressBook, type PartUrl } from './addressBook';
+import { createAddressBook, URLS_AT_ONCE, type AddressBook, type PartUrl } from './addressBook';
 import type { PartOptions, PartStore, UploadFile, UploadState } from './mediaStore';
+import { FIRST_RUN, LONGEST_RUN } from './parts';
 import { sleep } from './waiting';
 
 export interface StartedUpload extends UploadState {
@@ -43,7 +44,13 @@ export function signedPartStore<Target>(server: UploadServer<Target>, put: Put):
   return {
     async startUpload(file) {
       const { urls, ...state } = await server.start(file);
-      if (urls.length) open(file.id, urls);
+      const [first] = urls;
+      if (!first) return state;
+      const book = open(file.id, urls);
+      // On a fast link a large file's runs soon grow, and would stop for their addresses at each length.
+      if (urls.length === URLS_AT_ONCE)
+        for (let count = 2 * FIRST_RUN; count <= LONGEST_RUN; count *= 2)
+          book.askAhead({ number: first.number, sizeBytes: count * state.partBytes });
       return state;
     },
 
