@@ -4,6 +4,7 @@ import contentDisposition from 'content-disposition';
 import sharp from 'sharp';
 
 import { nodePut } from '../../dev/media/nodePut';
+import { LAST_LOOK_MS } from '../../functions/src/media/ledger';
 import { downloadUrl, inlineUrl, screenUrl } from '../../functions/src/media/urls';
 import { describe, expect, test } from '../support/harnessTest';
 import {
@@ -16,6 +17,7 @@ import {
   storedTotal,
   upload,
 } from '../support/mediaFiles';
+import { sweepAfter } from '../support/sending';
 
 describe('starting an upload', () => {
   test('is refused for another owner’s memory, a letter, and a memory with its file', async ({
@@ -122,6 +124,8 @@ describe('a finished upload', () => {
     const bytes = noise(PART_BYTES + 9);
 
     await Promise.all([send(bytes), send(bytes)]);
+    // The slower one's parts may land after the other has finished.
+    await sweepAfter(h, LAST_LOOK_MS);
 
     expect(h.inbox.to(person.email)).toHaveLength(1);
     expect((await h.readFile((await memory()).mediaKey)).equals(bytes)).toBe(true);
@@ -180,6 +184,19 @@ describe('a finished upload', () => {
     expect([storedSizes(h), await storedBytes()]).toEqual([[photo.length], photo.length]);
 
     await Promise.all([store.remove(photoKey), store.remove(photoKey)]);
+    expect([storedSizes(h), await storedBytes()]).toEqual([[], 0]);
+  });
+
+  test('can be removed again after a removal that broke off', async ({ h }) => {
+    const { uid, store, storedBytes } = await draftFor(h);
+    await upload(store, 'first', { kind: 'profile' }, mediaFile('photo.jpg'));
+    const { photoKey } = await h.get('users', uid);
+    h.deps.store = { ...h.store, remove: () => Promise.reject(new Error('The store is down.')) };
+    await expect(store.remove(photoKey)).rejects.toThrow();
+
+    h.deps.store = h.store;
+    await store.remove(photoKey);
+    await sweepAfter(h, HOUR);
     expect([storedSizes(h), await storedBytes()]).toEqual([[], 0]);
   });
 });

@@ -10,15 +10,19 @@ import { uploadIdOf } from './startUpload';
 async function removePhoto(deps: Deps, uid: string, key: string): Promise<void> {
   const store = requireStore(deps);
   const purge = await transact(deps, async (tx) => {
-    if ((await read(deps, 'users', uid, tx))?.photoKey !== key) return null;
-    const photos = await find(
-      deps,
-      'uploads',
-      { ownerId: uid, target: 'profile', status: 'done' },
-      tx,
-    );
+    const [user, photos] = await Promise.all([
+      read(deps, 'users', uid, tx),
+      find(deps, 'uploads', { ownerId: uid, target: 'profile' }, tx),
+    ]);
+    if (user?.photoKey !== key) {
+      const leaving = photos.some(
+        ({ status, folder }) => status === 'removing' && key.startsWith(folder),
+      );
+      return leaving ? () => store.remove(key) : null;
+    }
     tx.update(refOf(deps, 'users', uid), stored('users', { photoKey: null }));
-    return retire(deps, tx, photos, [key]);
+    const inUse = photos.filter(({ status }) => status === 'done');
+    return retire(deps, tx, inUse, [key]);
   });
   if (purge) await purge();
   else if ((await store.size(key)) !== null) {
