@@ -89,6 +89,8 @@ test.for([1, 2, 3])(
   async (seed, { h }) => {
     const dice = diceFor(seed);
     const memories = await scheduleMany(h, dice);
+    // Timing decides what is cancelled or revoked, so one memory that must fail is spared both.
+    const doomed = memories.find(({ people }) => people.some(({ trouble }) => trouble.length > 4));
     const processes: MortalProcess[] = [];
     const [cancelled, revoked, early] = [new Set(), new Set(), new Set()];
     const hung: (() => void)[] = [];
@@ -106,7 +108,7 @@ test.for([1, 2, 3])(
       const person = memory?.people.find(({ email }) => email === address);
       if (!memory || !person) return 'accept';
       if (h.clock.now() < memory.sendAt) early.add(address);
-      if (stormy && dice.below(10) === 0) {
+      if (stormy && memory !== doomed && dice.below(10) === 0) {
         const [{ id: deliveryId }] = await h.all('deliveries', { personId: person.id });
         if (await call(h.deps, memory.ownerId, 'revokeDelivery', { deliveryId }))
           revoked.add(person.id);
@@ -127,6 +129,7 @@ test.for([1, 2, 3])(
       for (const overlap of [false, true]) {
         const { id: memoryId, ownerId } = memories[2 * round + Number(overlap)];
         const cancelling =
+          memoryId !== doomed?.id &&
           dice.below(4) === 0 &&
           call(start(), ownerId, 'cancelMemory', { memoryId }).then(async (confirmed) => {
             if (confirmed || (await call(h.deps, ownerId, 'cancelMemory', { memoryId })))

@@ -72,7 +72,7 @@ describe('the page', () => {
   });
 
   test('renders records that have only the required fields', async ({ h }) => {
-    const token = newToken();
+    const token = 'A'.repeat(43);
     await h.deps.db
       .doc('memories/m')
       .set({ ownerId: 'o', kind: 'audio', title: 'Bare', status: 'sent', mediaKey: 'o/a' });

@@ -2,7 +2,16 @@ import { DAY, HOUR, MINUTE } from '@domain/limits';
 
 import { markOpened } from '../../functions/src/delivery/opened';
 import { describe, expect, linkIn, test } from '../support/harnessTest';
-import { draftForAda, holdMail, PHONE, plan, sweepAfter, tokenOf, twice } from '../support/sending';
+import {
+  draftForAda,
+  holdMail,
+  onceStored,
+  PHONE,
+  plan,
+  sweepAfter,
+  tokenOf,
+  twice,
+} from '../support/sending';
 
 test('a failure is retried after 1, 5 and 30 minutes, then marked failed and reported', async ({
   h,
@@ -71,7 +80,7 @@ test('without a gateway, texts fail at once, and many failures share a notice', 
 test('a link revoked while its mail is on the way out stays revoked', async ({ h }) => {
   const { owner, sendNow, delivery } = await draftForAda(h);
   const { held, letGo } = holdMail(h);
-  const sending = sendNow();
+  const { sending } = await onceStored(h, sendNow);
   await expect.poll(() => held).toHaveLength(1);
   const deliveryId = (await delivery()).id;
   await twice(() => h.call(owner.id, 'revokeDelivery', { deliveryId }));
@@ -177,7 +186,7 @@ describe('opening', () => {
   test('is kept when it comes before the send is recorded', async ({ h }) => {
     const { ada, sendNow, delivery } = await draftForAda(h);
     const { held, letGo } = holdMail(h, (address) => address === ada.email);
-    const sending = sendNow();
+    const { sending } = await onceStored(h, sendNow);
     await expect.poll(() => held).toHaveLength(1);
     await markOpened(h.deps, await delivery());
     letGo();

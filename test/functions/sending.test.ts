@@ -154,6 +154,6 @@ test('records that hold only the required fields are swept and sent', async ({ h
   await Promise.all([h.sweep(), h.sweep()]);
 
   expect(h.inbox.mails.map(({ to }) => to).sort()).toEqual(['ada@example.com', 'ruth@example.com']);
-  expect(h.inbox.mails[0].text).not.toMatch(/1970|undefined|null/);
+  expect(h.inbox.mails[0].text.replace(/\w{43}/g, '')).not.toMatch(/1970|undefined|null/);
   expect(await h.all('deliveries')).toMatchObject([{ status: 'sent' }, { status: 'sent' }]);
 });

@@ -1,7 +1,15 @@
 import { DAY, HOUR, limits, MINUTE } from '@domain/limits';
 
 import { expect, test } from '../support/harnessTest';
-import { draftForAda, errorsOf, holdMail, PHONE, plan, sweepAfter } from '../support/sending';
+import {
+  draftForAda,
+  errorsOf,
+  holdMail,
+  onceStored,
+  PHONE,
+  plan,
+  sweepAfter,
+} from '../support/sending';
 
 test('a malformed record, or one that names another owner’s file, holds up nobody else', async ({
   h,
@@ -54,7 +62,7 @@ test('what a call has no time left to send is handed to the sweep', async ({ h }
   const memory = await h.memory(owner.id, { personIds: people.map(({ id }) => id) });
   const { held, letGo } = holdMail(h);
 
-  const sending = plan(h, memory, { mode: 'now' });
+  const { sending } = await onceStored(h, () => plan(h, memory, { mode: 'now' }));
   await expect.poll(() => held.length).toBe(12);
   h.clock.advance(MINUTE);
   letGo();
@@ -72,7 +80,7 @@ test('mail that waits its turn does not leave once the account is deleted', asyn
   const memory = await h.memory(owner.id, { personIds: people.map(({ id }) => id) });
   const { held, letGo } = holdMail(h);
 
-  const sending = plan(h, memory, { mode: 'now' });
+  const { sending } = await onceStored(h, () => plan(h, memory, { mode: 'now' }));
   await expect.poll(() => held.length).toBe(12);
   await h.update('accounts', owner.id, { deletedAt: h.clock.now() });
   h.clock.advance(10_000);

@@ -2,6 +2,7 @@ import type { Delivery } from '@domain/records/delivery';
 import type { Memory } from '@domain/records/memory';
 import type { Person } from '@domain/records/person';
 import type { Timing } from '@domain/timing';
+import { vi } from 'vitest';
 
 import type { Harness } from './harness';
 import type { Owner } from './records';
@@ -69,4 +70,19 @@ export function holdMail(h: Harness, matches = (_address: string) => true) {
     return 'accept' as const;
   };
   return { held, letGo };
+}
+
+/**
+ * Starts a Send now, and resolves once its commit has been answered. Held mail does not show that,
+ * because the mail server is reached while the commit is on its way.
+ */
+export function onceStored<T>(h: Harness, send: () => Promise<T>) {
+  const batch = h.deps.db.batch();
+  const commit = batch.commit.bind(batch);
+  vi.spyOn(h.deps.db, 'batch').mockReturnValueOnce(batch);
+  return new Promise<{ sending: Promise<T> }>((resolve, reject) => {
+    batch.commit = () => commit().finally(() => setImmediate(resolve, { sending }));
+    const sending = send();
+    sending.catch(reject);
+  });
 }
