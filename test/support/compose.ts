@@ -15,6 +15,7 @@ export function shown(page: Page, text: string | RegExp): Locator {
 
 /** Taps one button and then the one that it brings up, while the page's clock stands still. */
 export async function doubleTap(page: Page, first: Locator, second: Locator) {
+  await first.click({ trial: true });
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);
   for (const target of [first, second]) {

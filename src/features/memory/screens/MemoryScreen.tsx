@@ -1,8 +1,10 @@
 import { isWaiting } from '@domain/timing';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionCells } from '@/components/ActionCells';
 import { Button } from '@/components/Button';
+import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { IconButton } from '@/components/IconButton';
 import { MenuSheet } from '@/components/MenuSheet';
 import { Screen } from '@/components/Screen';
@@ -39,6 +41,8 @@ function MemoryDetail({
   const deliveries = useLiveRecords('deliveries', { memoryId: id });
   const pictured = kind === 'video' || kind === 'photo';
   const openMenu = (): void => setMenuOpen(true);
+  // The foot of this screen appears under the finger that has just pressed Send or Save.
+  const shield = useIsFocused() && <DoubleTapShield />;
 
   useEffect(() => {
     // Offline, an answer simply stays marked as new.
@@ -57,7 +61,14 @@ function MemoryDetail({
           />
         )
       }
-      footer={primary && <Button {...primary} />}
+      footer={
+        primary && (
+          <View>
+            <Button {...primary} />
+            {shield}
+          </View>
+        )
+      }
     >
       {pictured ? (
         <PictureHero memory={memory} onBack={onBack} onMore={openMenu} />
@@ -77,6 +88,7 @@ function MemoryDetail({
           <Recipients routes={routes} groupIds={memory.groupIds} />
         )}
         {cancel && <Button {...cancel} variant="quietDanger" size="small" style={styles.cancel} />}
+        {shield}
       </View>
       <MenuSheet
         visible={menuOpen}
