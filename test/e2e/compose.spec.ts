@@ -1,5 +1,6 @@
 import { DAY } from '@domain/limits';
 
+import { addMany } from '../support/archive';
 import { expect, expectAccessible, test, uniqueEmail } from '../support/browserTest';
 import { writeLetter } from '../support/capture';
 import {
@@ -14,6 +15,7 @@ import {
   textbox,
 } from '../support/compose';
 import { stack } from '../support/environment';
+import { onPhone } from '../support/settings';
 
 test('Send asks for a title and a recipient, and Save keeps a draft without either', async ({
   page,
@@ -39,18 +41,48 @@ test('Send asks for a title and a recipient, and Save keeps a draft without eith
 });
 
 test('what was typed in Compose outlives the app', async ({ page, owner, admin, signIn }) => {
-  await admin.person(owner.id);
+  const ada = await admin.person(owner.id);
   await signIn();
   await writeLetter(page, 'A few words.');
   await textbox(page, 'Note').fill('Read it slowly');
   await fillCompose(page, 'Half done', 'Ada Lind');
   await expect(button(page, 'Ada, by email')).toBeVisible();
+  await expect.poll(() => onPhone(page, `"personIds":["${ada.id}"]`)).not.toEqual([]);
 
   await page.reload();
   await openMemory(page, 'Half done');
   await button(page, 'Edit').click();
   await expect(textbox(page, 'Note')).toHaveValue('Read it slowly');
   await expect(page.getByRole('checkbox', { name: 'Ada Lind' })).toBeChecked();
+});
+
+test('someone among hundreds is found under More, and then shows in the row', async ({
+  page,
+  admin,
+  owner,
+  signIn,
+}) => {
+  const names = [...Array.from({ length: 200 }, (_, index) => `Cousin ${index}`), 'Zoë Ødegård'];
+  await addMany(
+    admin,
+    'people',
+    names.map((name) => ({ ownerId: owner.id, name, email: 'cousin@example.com' })),
+  );
+  await signIn();
+  await writeLetter(page, 'For the one who moved north.');
+
+  await button(page, 'More people').click();
+  const sheet = page.getByRole('dialog', { name: 'Choose people' });
+  await expect(sheet.getByRole('checkbox', { name: /^Me,/ })).toBeVisible();
+  expect(await sheet.getByRole('checkbox').count()).toBeLessThan(50);
+  await sheet.getByRole('searchbox').pressSequentially('zoe odeg');
+  await expect(sheet.getByRole('checkbox')).toHaveCount(1);
+  await sheet.getByRole('checkbox').click();
+  await expectAccessible(page);
+  await button(sheet, 'Done').click();
+
+  await expect(sheet).toBeHidden();
+  await expect(page.getByRole('checkbox', { name: 'Zoë Ødegård' })).toBeChecked();
 });
 
 test('a memory goes to the owner too, and by the channel chosen for each person', async ({
@@ -150,6 +182,25 @@ test('a double tap on the way into Compose does not send', async ({
   await expect
     .poll(() => admin.get('memories', id))
     .toMatchObject({ note: 'Not yet', status: 'draft' });
+});
+
+test('a double tap on the way out of Compose presses nothing behind it', async ({
+  page,
+  owner,
+  admin,
+  signIn,
+}) => {
+  const ada = await admin.person(owner.id);
+  await admin.memory(owner.id, { personIds: [ada.id] });
+  await signIn();
+  await openMemory(page, 'How we met');
+  await button(page, 'Edit').click();
+  await expect(button(page, 'Ada, by email')).toBeVisible();
+  await page.getByRole('radio', { name: 'On a date' }).click();
+  await doubleTap(page, button(page, 'Save'), button(page, 'Send now'));
+
+  await button(page, 'More').click();
+  await expect(page.getByRole('dialog')).toHaveAccessibleName('How we met');
 });
 
 test('someone with only a phone number is out of reach where there is no SMS gateway', async ({

@@ -2,7 +2,13 @@ import { DAY } from '@domain/limits';
 import { FIRST_RUN, PART_BYTES } from '@domain/upload/parts';
 
 import { expect, expectAccessible, linkIn, test, uniqueEmail } from '../support/browserTest';
-import { recordVoice, takePhoto, uploadFile, writeLetter } from '../support/capture';
+import {
+  playForASecond,
+  recordVoice,
+  takePhoto,
+  uploadFile,
+  writeLetter,
+} from '../support/capture';
 import {
   answer,
   button,
@@ -216,6 +222,7 @@ test.describe('offline', () => {
     const ada = await admin.person(owner.id);
     const { id } = await admin.memory(owner.id, { ...held, personIds: [ada.id] });
     await signIn();
+    await waitForPerson(page, 'Ada Lind');
     await openMemory(page, 'How we met');
     await context.setOffline(true);
 
@@ -250,11 +257,7 @@ test.describe('offline', () => {
     await context.setOffline(true);
     await recordVoice(page, 3);
     await sendAs(page, 'Second thoughts', 'Ada Lind');
-    await button(page, 'Play').click();
-    await expect(page.getByRole('slider', { name: 'Position' })).not.toHaveAttribute(
-      'aria-valuenow',
-      '0',
-    );
+    await playForASecond(page);
 
     await button(page, 'Delete').click();
     await answer(page, 'Delete this memory?', 'Delete');
@@ -295,6 +298,7 @@ test.describe('offline', () => {
     const ada = await admin.person(owner.id);
     const { id } = await admin.memory(owner.id, { ...held, personIds: [ada.id] });
     await signIn();
+    await waitForPerson(page, 'Ada Lind');
     await openMemory(page, 'How we met');
     await context.setOffline(true);
     await button(page, 'Edit').click();

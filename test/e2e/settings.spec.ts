@@ -33,6 +33,9 @@ test('the profile and each preference are saved', async ({ page, admin, owner, s
   await expect(button(page, 'Change photo')).toBeEnabled();
   const photoKey = (await saved())!.photoKey!;
   expect(await admin.store.size(photoKey)).toBeGreaterThan(0);
+  await page.waitForFunction(
+    () => document.images.length > 0 && [...document.images].every((image) => image.naturalWidth),
+  );
   await button(page, 'Remove photo').click();
   await expect.poll(() => admin.store.size(photoKey)).toBeNull();
 

@@ -71,6 +71,7 @@ test('a child is added offline with a grown-up’s address, and found by search'
   await signIn();
   await openTab(page, 'Storyholders');
   await expect(row(page, 'Ada Lind')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Groups 1' })).toBeVisible();
 
   await context.setOffline(true);
   await button(page, 'Add').click();

@@ -79,3 +79,11 @@ export async function uploadFile(page: Page, file: Upload, from?: 'Photo library
   await button(page, 'Next').or(textbox(page, 'Title')).waitFor();
   await leaveCapture(page, (await button(page, 'Next').count()) ? 'Next' : undefined);
 }
+
+/** Watches every frame, because a short sound is soon back at its start. */
+export async function playForASecond(page: Page) {
+  await Promise.all([
+    page.waitForFunction(() => document.querySelector('[role=slider][aria-valuenow="1"]')),
+    button(page, 'Play').click(),
+  ]);
+}

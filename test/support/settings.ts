@@ -21,7 +21,7 @@ export async function confirmDeletion(page: Page) {
 export const expectSignedOut = (page: Page) =>
   expect(button(page, 'Sign in with Apple')).toBeVisible();
 
-/** Every file name and saved value on this phone that mentions `text`. */
+/** Every file name, saved text and saved value on this phone that mentions `text`. */
 export function onPhone(page: Page, text: string) {
   return page.evaluate(async (sought) => {
     const result = <T>(request: IDBRequest<T>) =>
@@ -29,9 +29,10 @@ export function onPhone(page: Page, text: string) {
         request.addEventListener('success', () => resolve(request.result)),
       );
     const database = await result(indexedDB.open('tillthen-files'));
-    const paths = await result(database.transaction('files').objectStore('files').getAllKeys());
+    const files = database.transaction('files').objectStore('files');
+    const [paths, texts] = await Promise.all([result(files.getAllKeys()), result(files.getAll())]);
     database.close();
-    return [...paths, ...Object.entries(localStorage)]
+    return [...paths, ...texts, ...Object.entries(localStorage)]
       .map(String)
       .filter((kept) => kept.includes(sought));
   }, text);
