@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from '../support/browserTest';
+import { expect, test } from '../support/browserTest';
 import { takePhoto } from '../support/capture';
 import { button, sendAs } from '../support/compose';
 
