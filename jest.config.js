@@ -38,5 +38,5 @@ function project(platform, folder) {
 
 module.exports = {
   projects: [project('ios', 'src'), project('android', 'src/{app,device}')],
-  testTimeout: 600_000,
+  testTimeout: 120_000,
 };

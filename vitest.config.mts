@@ -8,7 +8,7 @@ export default defineConfig({
   test: {
     include: ['{domain,functions,dev,scripts,test}/**/*.test.{ts,tsx}'],
     setupFiles: ['test/support/environment.ts'],
-    testTimeout: 300_000,
+    testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },
   },

@@ -4,7 +4,6 @@ import contentDisposition from 'content-disposition';
 import sharp from 'sharp';
 
 import { nodePut } from '../../dev/media/nodePut';
-import { LAST_LOOK_MS } from '../../functions/src/media/ledger';
 import { downloadUrl, inlineUrl, screenUrl } from '../../functions/src/media/urls';
 import { describe, expect, test } from '../support/harnessTest';
 import {
@@ -17,7 +16,7 @@ import {
   storedTotal,
   upload,
 } from '../support/mediaFiles';
-import { sweepAfter } from '../support/sending';
+import { sweepAfter, twice } from '../support/sending';
 
 describe('starting an upload', () => {
   test('is refused for another owner’s memory, a letter, and a memory with its file', async ({
@@ -113,7 +112,7 @@ describe('a finished upload', () => {
   test('sends the memory that was waiting for it, once, though each step is asked twice at once', async ({
     h,
   }) => {
-    const { uid, id, send, memory, storedBytes } = await draftFor(h);
+    const { uid, id, store, target, memory, storedBytes } = await draftFor(h);
     const person = await h.person(uid);
     await h.update('memories', id, {
       personIds: [person.id],
@@ -123,9 +122,9 @@ describe('a finished upload', () => {
     });
     const bytes = noise(PART_BYTES + 9);
 
-    await Promise.all([send(bytes), send(bytes)]);
-    // The slower one's parts may land after the other has finished.
-    await sweepAfter(h, LAST_LOOK_MS);
+    await twice(() => store.startUpload({ id: 'file', target, sizeBytes: bytes.length }));
+    await twice(() => store.uploadPart('file', 1, bytes));
+    await twice(() => store.complete('file'));
 
     expect(h.inbox.to(person.email)).toHaveLength(1);
     expect((await h.readFile((await memory()).mediaKey)).equals(bytes)).toBe(true);
